@@ -1,0 +1,16 @@
+import { existsSync } from 'node:fs';
+import { findOnPath, installFromDebian, runTool } from './commands.ts';
+
+/** The system's Chromium or Chrome. Without one, Playwright uses its own. */
+export function findChromium() {
+  return [
+    process.env.CHROMIUM_PATH,
+    ...['chromium', 'chromium-browser', 'google-chrome'].map(findOnPath),
+    '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  ].find((path) => path && existsSync(path));
+}
+
+export async function ensureChromium() {
+  if (findChromium() || (await installFromDebian('chromium'))) return;
+  await runTool('playwright', ['install', 'chromium'], { isSetup: true });
+}
