@@ -1,1 +1,9 @@
-export {};
+export * from './allergens.ts';
+export * from './basket-status.ts';
+export * from './dates.ts';
+export * from './languages.ts';
+export * from './money.ts';
+export * from './pickup-dates.ts';
+export * from './placing.ts';
+export * from './quantities.ts';
+export * from './search.ts';

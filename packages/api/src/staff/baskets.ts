@@ -1,0 +1,24 @@
+import { basketDetail } from '../app/baskets.ts';
+import { defineEndpoints } from '../endpoint.ts';
+import { priceCents, productLines, quantity } from '../fields.ts';
+import { date, type Infer, id, instant, object } from '../schema.ts';
+
+const newBasket = object({
+  member_id: id,
+  delivery_date: date,
+  edit_cutoff: instant,
+  price_cents: priceCents,
+  lines: productLines(object({ product_id: id, default_qty: quantity })),
+});
+export type NewBasket = Infer<typeof newBasket>;
+
+export const staffBasketEndpoints = defineEndpoints({
+  createBasket: {
+    method: 'POST',
+    path: '/staff/baskets',
+    access: 'staff',
+    summary: 'Add a one-off basket; past dates are allowed',
+    body: newBasket,
+    answer: basketDetail,
+  },
+});
