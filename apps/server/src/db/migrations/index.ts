@@ -1,0 +1,7 @@
+import type { Sql } from '../database.ts';
+import { up as core } from './001-core.ts';
+
+/** In the order in which they run. A released one is never edited. */
+export const migrations: Record<string, (tx: Sql) => Promise<void>> = {
+  '001-core': core,
+};

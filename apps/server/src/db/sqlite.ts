@@ -1,0 +1,79 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Database, Sql } from './database.ts';
+import { createWriteQueue } from './sqlite-write-queue.ts';
+
+export function sqliteFile(dataDir: string): string {
+  return join(dataDir, 'food-basket.sqlite');
+}
+
+export function openSqlite(dataDir: string): Database {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const writing = connect(sqliteFile(dataDir));
+  const reading = connect(sqliteFile(dataDir));
+  // The queue waits for the lock itself, since SQLite's own wait would block the process.
+  writing.pragma('busy_timeout = 0');
+  reading.pragma('query_only = ON');
+
+  const writer = withKysely(writing);
+  const queue = createWriteQueue(writing);
+  return {
+    reader: withKysely(reading),
+    write: (work) => queue.run(() => work(writer)),
+    async close() {
+      await queue.drained();
+      reading.close();
+      writing.close();
+    },
+  };
+}
+
+function connect(file: string): Sqlite.Database {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  // A savepoint's undo log would otherwise spill into a temporary file.
+  connection.pragma('temp_store = MEMORY');
+  return connection;
+}
+
+function withKysely(connection: Sqlite.Database): Sql {
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: 500,
+    maxSize: 500_000,
+    sizeCalculation: (_statement, sql) => sql.length,
+    memoMethod: (sql) => withBooleans(connection.prepare(sql)),
+  });
+  const database = {
+    prepare: (sql: string) => statements.memo(sql),
+    close: () => connection.close(),
+  };
+  return new Kysely({ dialect: new SqliteDialect({ database }) });
+}
+
+/** SQLite keeps booleans as 0 and 1. Queries see true and false, as on PostgreSQL. */
+function withBooleans(statement: Sqlite.Statement): SqliteStatement {
+  const booleanColumns = statement.reader
+    ? statement
+        .columns()
+        .filter((column) => column.type?.toLowerCase() === 'boolean')
+        .map((column) => column.name)
+    : [];
+  const bind = (values: readonly unknown[]) =>
+    values.map((value) => (typeof value === 'boolean' ? Number(value) : value));
+  const convert = (found: unknown) => {
+    const row = found as Record<string, unknown>;
+    for (const name of booleanColumns) if (row[name] !== null) row[name] = row[name] === 1;
+    return row;
+  };
+  return {
+    reader: statement.reader,
+    run: (values) => statement.run(bind(values)),
+    all: (values) => statement.all(bind(values)).map(convert),
+    iterate: (values) => Iterator.from(statement.iterate(bind(values))).map(convert),
+  };
+}

@@ -1,0 +1,34 @@
+import type { Generated } from 'kysely';
+
+export interface CoopTables {
+  settings: { id: number; name: string; time_zone: string; currency: string };
+  pickup_point: {
+    id: string;
+    name: string;
+    active: Generated<boolean>;
+    address: Generated<string>;
+    opening_hours: Generated<string>;
+    /** JSON. */
+    weekdays: Generated<string>;
+    lead_days: Generated<number>;
+    cutoff_time: Generated<string>;
+  };
+  closure: {
+    id: string;
+    from_date: string;
+    to_date: string;
+    /** Null closes every pickup point. */
+    pickup_point_id: string | null;
+    reason: Generated<string>;
+  };
+  recipe: {
+    id: string;
+    title: string;
+    category: string;
+    picture: string | null;
+    /** JSON. */
+    ingredients: string;
+    instructions: string;
+    hidden: Generated<boolean>;
+  };
+}

@@ -1,0 +1,9 @@
+import type { CatalogTables } from './catalog.ts';
+import type { CoopTables } from './coop.ts';
+import type { PeopleTables } from './people.ts';
+import type { SalesTables } from './sales.ts';
+
+export type Tables = { migration: { name: string } } & CatalogTables &
+  CoopTables &
+  PeopleTables &
+  SalesTables;

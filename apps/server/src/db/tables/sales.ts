@@ -1,0 +1,57 @@
+import type { CancelCause, OrderProgress } from '@food-basket/api';
+import type { BasketStatus } from '@food-basket/rules';
+import type { Generated } from 'kysely';
+
+export interface SalesTables {
+  basket: {
+    id: string;
+    member_id: string;
+    delivery_date: string;
+    status: BasketStatus;
+    cancel_cause: CancelCause | null;
+    is_free: Generated<boolean>;
+    pickup_point_id: string | null;
+    edit_cutoff: string;
+    /** What it costs when it is not free. */
+    price_cents: number;
+    tax_rate: Generated<number>;
+    extras_cents: Generated<number>;
+  };
+  basket_line: {
+    basket_id: string;
+    product_id: string;
+    default_qty: number;
+    added_qty: Generated<number>;
+    /** These two are set while the line has extras. */
+    unit_price_cents: number | null;
+    tax_rate: number | null;
+  };
+  trade_order: {
+    id: string;
+    client_id: string;
+    status: 'saved' | 'placed';
+    progress: Generated<OrderProgress>;
+    voided_at: string | null;
+    pickup_point_id: string | null;
+    pickup_date: string | null;
+    total_cents: number;
+    line_count: number;
+    created_at: string;
+    placed_at: string | null;
+    /** What orders sort by: `placed_at`, or `created_at` while saved. */
+    dated_at: string;
+    duplicated_from: string | null;
+  };
+  order_line: {
+    order_id: string;
+    product_id: string;
+    position: number;
+    name: string;
+    unit: string;
+    qty: number;
+    supplied_qty: number;
+    unit_price_cents: number;
+    tax_rate: number;
+    note: string | null;
+  };
+}

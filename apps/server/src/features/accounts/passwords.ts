@@ -1,0 +1,47 @@
+import { argon2, randomBytes, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+
+interface Cost {
+  memory: number;
+  passes: number;
+  parallelism: number;
+}
+
+const COST: Cost = { memory: 19_456, passes: 2, parallelism: 1 };
+const STORED = /^\$argon2id\$v=19\$m=(\d+),t=(\d+),p=(\d+)\$([^$]+)\$([^$]+)$/;
+
+function derive(password: string, nonce: Buffer, cost: Cost): Promise<Buffer> {
+  // Keyboards differ in how they compose an accent.
+  return promisify(argon2)('argon2id', {
+    message: password.normalize('NFC'),
+    nonce,
+    tagLength: 32,
+    ...cost,
+  });
+}
+
+const encode = (bytes: Buffer) => bytes.toString('base64').replace(/=+$/, '');
+
+/** Slow on purpose, so call it before a transaction rather than inside one. */
+export async function hashPassword(password: string): Promise<string> {
+  const salt = randomBytes(16);
+  const hash = await derive(password, salt, COST);
+  return `$argon2id$v=19$m=${COST.memory},t=${COST.passes},p=${COST.parallelism}$${encode(salt)}$${encode(hash)}`;
+}
+
+export async function verifyPassword(
+  password: string,
+  stored: string | null | undefined,
+): Promise<boolean> {
+  const [, memory, passes, parallelism, salt, hash] = STORED.exec(stored ?? '') ?? [];
+  if (!salt || !hash) {
+    // Takes as long as a real check, so that the delay does not tell which e-mails exist.
+    await hashPassword(password);
+    return false;
+  }
+  const cost = { memory: Number(memory), passes: Number(passes), parallelism: Number(parallelism) };
+  return timingSafeEqual(
+    await derive(password, Buffer.from(salt, 'base64'), cost),
+    Buffer.from(hash, 'base64'),
+  );
+}

@@ -1,0 +1,64 @@
+import type { Session, SignedIn } from '@food-basket/api';
+import type { Context } from '../../context.ts';
+import type { Sql } from '../../db/database.ts';
+import { addTime, DAY_MS } from '../../time.ts';
+import { digest, newSecret } from './secrets.ts';
+
+/** A member signs in twice a year. Staff can do more harm, often on a shared machine. */
+const SESSION_DAYS = { app: 180, staff: 14 };
+
+export interface Caller extends Session {
+  tokenHash: string;
+}
+
+export async function findCaller(tx: Sql, token: string, now: string): Promise<Caller | undefined> {
+  const tokenHash = digest(token);
+  const row = await tx
+    .selectFrom('session')
+    .innerJoin('account', 'account.id', 'session.account_id')
+    .leftJoin('profile', 'profile.id', 'account.id')
+    .select([
+      'account.id',
+      'email',
+      'is_staff',
+      'role',
+      'display_name',
+      'pickup_point_id',
+      'push_token',
+      'language',
+    ])
+    .where('token_hash', '=', tokenHash)
+    .where('expires_at', '>', now)
+    .where('account.active', '=', true)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { id, email, is_staff, role, display_name, pickup_point_id, push_token, language } = row;
+  const profile = role && {
+    id,
+    role,
+    display_name: display_name ?? '',
+    pickup_point_id,
+    push_token,
+    language,
+  };
+  return { tokenHash, user: { id, email, is_staff }, profile };
+}
+
+export async function startSession(
+  { tx, now }: Context,
+  account: { id: string; is_staff: boolean },
+): Promise<SignedIn> {
+  const token = newSecret();
+  const expires_at = addTime(now, SESSION_DAYS[account.is_staff ? 'staff' : 'app'] * DAY_MS);
+  await tx
+    .insertInto('session')
+    .values({ token_hash: digest(token), account_id: account.id, created_at: now, expires_at })
+    .execute();
+  const caller = await findCaller(tx, token, now);
+  if (!caller) throw new Error('A deactivated account cannot have a session');
+  return { token, user: caller.user, profile: caller.profile };
+}
+
+export async function endSession({ tx }: Context, caller: Caller): Promise<void> {
+  await tx.deleteFrom('session').where('token_hash', '=', caller.tokenHash).execute();
+}

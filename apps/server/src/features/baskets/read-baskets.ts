@@ -1,0 +1,95 @@
+import type { Basket, BasketDetail } from '@food-basket/api';
+import { basketTotals, cancellableUntil, OPEN_STATUSES } from '@food-basket/rules';
+import type { Context } from '../../context.ts';
+import { found } from '../../refusals.ts';
+import { byName } from '../../texts/by-name.ts';
+import { toWallTime } from '../../time.ts';
+import { withAllergens } from '../catalog/products.ts';
+
+function basketsOf({ tx }: Context, memberId: string) {
+  return tx
+    .selectFrom('basket')
+    .leftJoin('pickup_point', 'pickup_point.id', 'basket.pickup_point_id')
+    .selectAll('basket')
+    .select('pickup_point.name as pickup_point_name')
+    .where('member_id', '=', memberId);
+}
+
+export type BasketRow = Awaited<ReturnType<typeof findBasket>>;
+
+export async function findBasket(context: Context, memberId: string, id: string) {
+  return found(
+    await basketsOf(context, memberId).where('basket.id', '=', id).executeTakeFirst(),
+    'basket',
+  );
+}
+
+function upcomingRows(context: Context, memberId: string) {
+  return basketsOf(context, memberId)
+    .where('delivery_date', '>=', context.today)
+    .orderBy('delivery_date')
+    .execute();
+}
+
+/** Whether a cutoff has passed since the member's baskets were last settled. */
+export async function isDue({ tx, now }: Context, memberId: string): Promise<boolean> {
+  const due = await tx
+    .selectFrom('basket')
+    .select('id')
+    .where('member_id', '=', memberId)
+    .where('status', 'in', OPEN_STATUSES)
+    .where('edit_cutoff', '<=', now)
+    .executeTakeFirst();
+  return due !== undefined;
+}
+
+function toBasket({ settings }: Context, row: BasketRow, upcoming: BasketRow[]): Basket {
+  const until = cancellableUntil(row, upcoming);
+  return {
+    id: row.id,
+    member_id: row.member_id,
+    delivery_date: row.delivery_date,
+    status: row.status,
+    cancel_cause: row.cancel_cause,
+    is_free: row.is_free,
+    pickup_point_id: row.pickup_point_id,
+    pickup_point_name: row.pickup_point_name,
+    edit_cutoff: row.edit_cutoff,
+    edit_cutoff_local: toWallTime(row.edit_cutoff, settings.time_zone),
+    cancellable_until_local: until && toWallTime(until, settings.time_zone),
+    full_price_cents: row.price_cents,
+    ...basketTotals(row),
+  };
+}
+
+/** A basket stays listed until its day is over. */
+export async function listBaskets(context: Context, memberId: string): Promise<Basket[]> {
+  const upcoming = await upcomingRows(context, memberId);
+  return upcoming.map((row) => toBasket(context, row, upcoming));
+}
+
+export async function getBasket(
+  context: Context,
+  memberId: string,
+  id: string,
+): Promise<BasketDetail> {
+  const row = await findBasket(context, memberId, id);
+  const upcoming = row.status === 'cancellable' ? await upcomingRows(context, memberId) : [];
+  const lines = await context.tx
+    .selectFrom('basket_line')
+    .innerJoin('product', 'product.id', 'product_id')
+    .select([
+      'product_id',
+      'name',
+      'unit',
+      'category_id',
+      'picture',
+      'allergens',
+      'default_qty',
+      'added_qty',
+    ])
+    .select((eb) => eb.fn.coalesce('unit_price_cents', 'price_cents').as('unit_price_cents'))
+    .where('basket_id', '=', id)
+    .execute();
+  return { ...toBasket(context, row, upcoming), lines: lines.sort(byName).map(withAllergens) };
+}

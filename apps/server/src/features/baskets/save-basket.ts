@@ -1,0 +1,93 @@
+import { type BasketDetail, type BasketExtras, Refusal } from '@food-basket/api';
+import { extrasTotal, MAX_UNITS, roomForExtras } from '@food-basket/rules';
+import type { Context } from '../../context.ts';
+import { insertAll } from '../../db/bulk.ts';
+import { moveStock } from '../stock/ledger.ts';
+import { takeShelf } from '../stock/shelf.ts';
+import { findBasket, getBasket } from './read-baskets.ts';
+import { settleMembers } from './settle.ts';
+
+const NO_LINE = { default_qty: 0, added_qty: 0, unit_price_cents: null, tax_rate: null };
+
+/** Sets the extras of a member's editable basket. Only the difference moves stock. */
+export async function saveBasket(
+  context: Context,
+  memberId: string,
+  id: string,
+  { lines, expected_prices }: BasketExtras,
+): Promise<BasketDetail> {
+  const { tx } = context;
+  await settleMembers(context, [memberId]);
+  const basket = await findBasket(context, memberId, id);
+  if (basket.status !== 'editable')
+    throw new Refusal('not_editable', 'This basket cannot be changed');
+
+  const storedLines = await tx
+    .selectFrom('basket_line')
+    .selectAll()
+    .where('basket_id', '=', id)
+    .execute();
+  const stored = new Map(storedLines.map((line) => [line.product_id, line]));
+  const changes = lines
+    .map(({ product_id, added_qty }) => {
+      const before = stored.get(product_id) ?? NO_LINE;
+      return { product_id, added_qty, before, qty: added_qty - before.added_qty };
+    })
+    .filter((change) => change.qty !== 0);
+  if (changes.length === 0) return getBasket(context, memberId, id);
+
+  const tooMany = changes.filter(
+    (change) => change.added_qty > roomForExtras(change.before.default_qty),
+  );
+  if (tooMany.length > 0) {
+    throw new Refusal('invalid', `A basket holds at most ${MAX_UNITS} of a product`, {
+      product_ids: tooMany.map((change) => change.product_id),
+    });
+  }
+  const shelf = await takeShelf(context, 'member', changes);
+  shelf.requireStock(changes);
+  shelf.requirePrices(
+    changes.filter((change) => change.before.added_qty === 0),
+    expected_prices,
+  );
+
+  const changedLines = changes.map(({ product_id, added_qty, before }) => {
+    const { price_cents, tax_rate } = shelf.product(product_id);
+    // The price is fixed when extras are first saved, and stays until they go back to 0.
+    return {
+      basket_id: id,
+      product_id,
+      default_qty: before.default_qty,
+      added_qty,
+      unit_price_cents: added_qty > 0 ? (before.unit_price_cents ?? price_cents) : null,
+      tax_rate: added_qty > 0 ? (before.tax_rate ?? tax_rate) : null,
+    };
+  });
+  const changedIds = changes.map((change) => change.product_id);
+  await tx
+    .deleteFrom('basket_line')
+    .where('basket_id', '=', id)
+    .where('product_id', 'in', changedIds)
+    .execute();
+  await insertAll(
+    tx,
+    'basket_line',
+    changedLines.filter((line) => line.default_qty + line.added_qty > 0),
+  );
+  await moveStock(
+    context,
+    changes.map(({ product_id, qty }) => ({
+      product_id,
+      delta: -qty,
+      kind: 'extras',
+      subject_id: id,
+    })),
+  );
+
+  const extras_cents = extrasTotal([
+    ...storedLines.filter((line) => !changedIds.includes(line.product_id)),
+    ...changedLines,
+  ]);
+  await tx.updateTable('basket').set({ extras_cents }).where('id', '=', id).execute();
+  return getBasket(context, memberId, id);
+}

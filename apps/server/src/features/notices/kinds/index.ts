@@ -1,0 +1,12 @@
+import { orderNotices } from './orders.ts';
+
+/** Stored notices name their kind, so a released kind keeps its name and its parameters. */
+export const noticeKinds = {
+  ...orderNotices,
+};
+
+type Kinds = typeof noticeKinds;
+
+export type NoticeContent = {
+  [Kind in keyof Kinds]: { kind: Kind; params: NonNullable<Kinds[Kind]['params']> };
+}[keyof Kinds];

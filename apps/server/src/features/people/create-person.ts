@@ -1,0 +1,38 @@
+import type { NewPerson, Person } from '@food-basket/api/staff';
+import type { Context } from '../../context.ts';
+import { newId } from '../../db/ids.ts';
+import { wrongField } from '../../refusals.ts';
+import { listPickupPoints } from '../calendar/pickup-points.ts';
+
+export async function createPerson(
+  context: Context,
+  { email, display_name, role, ...input }: Omit<NewPerson, 'password'>,
+  passwordHash: string | null,
+): Promise<Person> {
+  const { tx, now } = context;
+  const id = newId();
+  const is_staff = role === 'staff';
+  const pickup_point_id = is_staff ? null : (input.pickup_point_id ?? null);
+  if (pickup_point_id && (await listPickupPoints(context, { id: pickup_point_id })).length === 0) {
+    throw wrongField('pickup_point_id', 'There is no such pickup point');
+  }
+
+  const added = await tx
+    .insertInto('account')
+    .values({
+      id,
+      email,
+      password_hash: passwordHash,
+      is_staff,
+      staff_name: is_staff ? display_name : null,
+      created_at: now,
+    })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!added) throw wrongField('email', `${email} already has an account`, 'conflict');
+
+  if (!is_staff)
+    await tx.insertInto('profile').values({ id, role, display_name, pickup_point_id }).execute();
+  return { id, email, display_name, role, pickup_point_id };
+}

@@ -1,0 +1,47 @@
+import type {
+  AnswerOf,
+  BodyOf,
+  Endpoint,
+  Endpoints,
+  ParamsOf,
+  Profile,
+  QueryOf,
+} from '@food-basket/api';
+import type { AllEndpoints } from '@food-basket/api/staff';
+import type { Language } from '@food-basket/rules';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context.ts';
+import type { Caller } from '../features/accounts/sessions.ts';
+import type { Services } from '../services.ts';
+
+/** A request that has passed its endpoint's access rule and schemas. */
+export interface Call<E extends Endpoint> {
+  params: ParamsOf<E>;
+  query: QueryOf<E>;
+  body: BodyOf<E>;
+  caller: E['access'] extends 'anyone' ? undefined : Caller;
+  profile: E['access'] extends 'profile' | 'member' | 'trade' ? Profile : Profile | null;
+  language: Language;
+}
+
+export interface DirectCall<E extends Endpoint> extends Call<E> {
+  services: Services;
+  request: FastifyRequest;
+  reply: FastifyReply;
+  read<T>(work: (context: Context) => Promise<T>): Promise<T>;
+  /** The call's one transaction, under its Idempotency-Key. */
+  write(work: (context: Context) => Promise<AnswerOf<E>>): Promise<AnswerOf<E>>;
+}
+
+/**
+ * A plain handler runs in a transaction, unless its endpoint is a GET. A direct one chooses for
+ * itself, for slow work (hashing, parsing) that must stay outside the transaction, or to set headers.
+ */
+export type Handler<E extends Endpoint> =
+  | ((context: Context, call: Call<E>) => Promise<AnswerOf<E>>)
+  | { direct: (call: DirectCall<E>) => Promise<AnswerOf<E>> };
+
+export type Handlers<T extends Endpoints> = { [Name in keyof T]: Handler<T[Name]> };
+
+/** One feature's share of the handlers: `{ ... } satisfies Routes`. */
+export type Routes = Partial<Handlers<AllEndpoints>>;

@@ -1,0 +1,105 @@
+import { bytes, check, type Endpoint, Refusal, type Schema } from '@food-basket/api';
+import { pickLanguage } from '@food-basket/rules';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { type Context, read, write } from '../context.ts';
+import { writeOnce } from '../features/accounts/stored-writes.ts';
+import type { Services } from '../services.ts';
+import { admit, identify } from './access.ts';
+import type { DirectCall, Handler } from './handler.ts';
+
+const PRINTABLE = /^[!-~]{1,200}$/;
+
+export interface Route {
+  name: string;
+  endpoint: Endpoint;
+  handler: Handler<Endpoint>;
+  limitRate: (request: FastifyRequest) => Promise<void>;
+}
+
+export function registerEndpoint(
+  app: FastifyInstance,
+  services: Services,
+  { name, endpoint, handler, limitRate }: Route,
+): void {
+  app.route({
+    method: endpoint.method,
+    url: endpoint.path,
+    config: { name, endpoint },
+    ...(endpoint.bodyLimit && { bodyLimit: endpoint.bodyLimit }),
+    // Before the body is read, so that a stranger cannot make us take in a large one.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
+      if (endpoint.access !== 'anyone') request.caller = await identify(services, request);
+      await limitRate(request);
+      admit(endpoint.access, request.caller);
+    },
+    async handler(request, reply) {
+      const { caller } = request;
+      const profile = caller?.profile ?? null;
+      const actorId = caller?.user.id ?? null;
+      const body = checkedBody(endpoint, request);
+      const call = {
+        params: checkedParams(request),
+        query: endpoint.query && checked(endpoint.query, { ...(request.query as object) }),
+        body,
+        caller,
+        profile,
+        language:
+          profile?.language ??
+          pickLanguage(request.headers['accept-language']?.match(/[a-z-]{2,}/gi) ?? []),
+        services,
+        request,
+        reply,
+        read: (work) => read(services, work, actorId),
+        write(work) {
+          const key = idempotencyKey(request);
+          const once = (context: Context) =>
+            key && actorId && !endpoint.secret
+              ? writeOnce(
+                  context,
+                  { accountId: actorId, key, target: `${request.method} ${request.url}`, body },
+                  work,
+                )
+              : work(context);
+          return write(services, once, { actorId, personId: profile?.id });
+        },
+      } as DirectCall<Endpoint>;
+
+      if ('direct' in handler) return handler.direct(call);
+      const work = (context: Context) => handler(context, call);
+      return endpoint.method === 'GET' ? call.read(work) : call.write(work);
+    },
+  });
+}
+
+function checked<T>(schema: Schema<T>, input: unknown, allErrors = false): T {
+  const result = check(schema, input, { allErrors });
+  if (!result.fields) return result.value;
+  const { fields } = result;
+  throw new Refusal('invalid', Object.values(fields).slice(0, 5).join('. '), { fields });
+}
+
+function checkedBody({ body: schema }: Endpoint, { body = {} }: FastifyRequest) {
+  if (!schema) return undefined;
+  const isFile = body instanceof Uint8Array;
+  if (isFile !== (schema === bytes)) {
+    throw new Refusal(
+      'invalid',
+      `Send the body as ${isFile ? 'application/json' : 'application/octet-stream'}`,
+    );
+  }
+  return checked(schema, body);
+}
+
+function checkedParams({ params }: FastifyRequest) {
+  if (!Object.values(params as object).every((value) => PRINTABLE.test(value))) {
+    throw new Refusal('not_found', 'There is nothing at this address');
+  }
+  return params;
+}
+
+function idempotencyKey({ headers }: FastifyRequest): string | undefined {
+  const key = headers['idempotency-key'];
+  if (key === undefined || (typeof key === 'string' && PRINTABLE.test(key))) return key;
+  throw new Refusal('invalid', 'Idempotency-Key must be 1 to 200 ASCII characters, with no spaces');
+}

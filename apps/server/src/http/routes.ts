@@ -1,0 +1,24 @@
+import type { AllEndpoints } from '@food-basket/api/staff';
+import { accountRoutes } from '../features/accounts/routes.ts';
+import { basketRoutes } from '../features/baskets/routes.ts';
+import { calendarRoutes } from '../features/calendar/routes.ts';
+import { catalogRoutes } from '../features/catalog/routes.ts';
+import { noticeRoutes } from '../features/notices/routes.ts';
+import { orderRoutes } from '../features/orders/routes.ts';
+import { peopleRoutes } from '../features/people/routes.ts';
+import { recipeRoutes } from '../features/recipes/routes.ts';
+import { settingsRoutes } from '../features/settings/routes.ts';
+import type { Handlers } from './handler.ts';
+
+/** An endpoint with no handler is a type error here. */
+export const routes: Handlers<AllEndpoints> = {
+  ...accountRoutes,
+  ...basketRoutes,
+  ...calendarRoutes,
+  ...catalogRoutes,
+  ...noticeRoutes,
+  ...orderRoutes,
+  ...peopleRoutes,
+  ...recipeRoutes,
+  ...settingsRoutes,
+};

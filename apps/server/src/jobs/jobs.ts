@@ -1,0 +1,20 @@
+import { write } from '../context.ts';
+import { forgetExpired } from '../features/accounts/forget-expired.ts';
+import { settleDueBaskets } from '../features/baskets/settle.ts';
+import type { Services } from '../services.ts';
+
+/**
+ * A job finds its work in the database and does it in transactions. So it catches up after
+ * downtime, and a second process that runs it too finds nothing left to do.
+ */
+export interface Job {
+  name: string;
+  everyMinutes: number;
+  run(services: Services): Promise<unknown>;
+}
+
+/** They also run at start, in this order. */
+export const jobs: Job[] = [
+  { name: 'basket statuses', everyMinutes: 60, run: settleDueBaskets },
+  { name: 'expired records', everyMinutes: 60, run: (services) => write(services, forgetExpired) },
+];

@@ -1,0 +1,39 @@
+import { LANGUAGES, type Language } from '@food-basket/rules';
+import i18next, { type ResourceLanguage, type TFunction } from 'i18next';
+
+const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es', fr: 'fr', de: 'de' };
+
+const DAY: Intl.DateTimeFormatOptions = {
+  weekday: 'long',
+  day: 'numeric',
+  month: 'long',
+  timeZone: 'UTC',
+};
+
+/**
+ * Gives each language's `t` for a set of catalogs. Besides i18next's own formats (`list`), texts can
+ * use `{{date, day}}` for a plain date, and `{{cents, money}}`, which needs `currency` among the options.
+ */
+export function createTranslator(
+  catalogs: Record<Language, ResourceLanguage>,
+): (language: Language) => TFunction {
+  const i18n = i18next.createInstance();
+  void i18n.init({
+    resources: Object.fromEntries(
+      LANGUAGES.map((language) => [language, { translation: catalogs[language] }]),
+    ),
+    initAsync: false,
+    // These texts are plain; whatever puts them in HTML escapes them whole.
+    interpolation: { escapeValue: false },
+  });
+  i18n.services.formatter?.addCached('day', (language) => {
+    const format = new Intl.DateTimeFormat(LOCALES[language as Language], DAY);
+    return (date: string) => format.format(new Date(date));
+  });
+  i18n.services.formatter?.add('money', (cents: number, language, { currency }) =>
+    new Intl.NumberFormat(LOCALES[language as Language], { style: 'currency', currency }).format(
+      cents / 100,
+    ),
+  );
+  return (language) => i18n.getFixedT(language);
+}
