@@ -1,0 +1,38 @@
+import { createClient, appEndpoints } from '@food-basket/api';
+import { Anchor, Button, PasswordInput, Text, TextInput } from '@mantine/core';
+import { setToken } from '../../data/token.ts';
+import { useRead } from '../../data/use-read.ts';
+import { Door } from '../../ui/door.tsx';
+import { Fields } from '../../ui/form/form.tsx';
+import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
+
+export function SignInPage() {
+  const coop = useRead('getCoop', {});
+  const form = useEndpointForm('signIn', {
+    initial: { email: '', password: '' },
+    async onSaved({ token, user }) {
+      if (user.is_staff) return setToken(token);
+      await createClient(appEndpoints, { baseUrl: '', token })('signOut');
+      throw new Error('This dashboard is for staff. Your account works in the app.');
+    },
+  });
+  return (
+    <Door title="Staff sign-in" about={coop.data?.name ?? 'Food Basket'}>
+      <Fields form={form}>
+        <TextInput label="E-mail" type="email" autoComplete="username" {...form.getInputProps('email')} />
+        <PasswordInput label="Password" autoComplete="current-password" {...form.getInputProps('password')} />
+        <Button type="submit" loading={form.pending} mt="xs">
+          Sign in
+        </Button>
+      </Fields>
+      <Text size="xs" c="dimmed">
+        Forgot your password? Another member of staff can make you a new link under People. Members
+        and chefs use{' '}
+        <Anchor href="/app/" inherit>
+          the app
+        </Anchor>
+        .
+      </Text>
+    </Door>
+  );
+}

@@ -1,0 +1,67 @@
+import { Button, Group, Modal, type ModalProps, Stack, Text } from '@mantine/core';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Problem } from '../states.tsx';
+import { useLeaveWarning } from './form.tsx';
+import classes from './form-dialog.module.css';
+import type { Submittable } from './use-endpoint-form.ts';
+
+interface Props {
+  form: Submittable;
+  title: string;
+  /** The submit button's words. */
+  action: string;
+  onClose: () => void;
+  danger?: boolean;
+  size?: ModalProps['size'];
+  /** Other buttons, at the far end from the submit button. */
+  aside?: ReactNode;
+  children: ReactNode;
+}
+
+/** A form in a dialog, open while it is mounted. It asks before it throws away what was typed. */
+export function FormDialog({ form, title, action, onClose, danger, size, aside, children }: Props) {
+  const [asking, setAsking] = useState(false);
+  const askOrClose = () => (form.isDirty() ? setAsking(true) : onClose());
+  useLeaveWarning(form.isDirty);
+  useReturnedFocus();
+
+  return (
+    <Modal opened title={title} size={size ?? 520} onClose={askOrClose} classNames={{ body: classes.body }}>
+      <form noValidate onSubmit={form.submit} onInput={() => setAsking(false)}>
+        <Stack>{children}</Stack>
+        <Stack className={classes.footer} gap="sm">
+          {form.problem && <Problem>{form.problem}</Problem>}
+          {asking ? (
+            <Group key="question" gap="xs" role="alert">
+              <Text fw={600} mr="auto">
+                Discard what you typed?
+              </Text>
+              <Button variant="default" onClick={() => setAsking(false)} autoFocus>
+                Keep editing
+              </Button>
+              <Button color="tomato" onClick={onClose}>
+                Discard
+              </Button>
+            </Group>
+          ) : (
+            <Group key="actions" gap="xs">
+              {aside}
+              <Button variant="default" ml="auto" onClick={askOrClose}>
+                Cancel
+              </Button>
+              <Button type="submit" color={danger ? 'tomato' : 'leaf'} loading={form.pending}>
+                {action}
+              </Button>
+            </Group>
+          )}
+        </Stack>
+      </form>
+    </Modal>
+  );
+}
+
+/** Mantine returns the focus when a dialog closes, but not when it unmounts. */
+function useReturnedFocus() {
+  const [opener] = useState(document.activeElement);
+  useEffect(() => () => (opener as HTMLElement | null)?.focus({ preventScroll: true }), [opener]);
+}

@@ -1,0 +1,79 @@
+import { Card, Group, Text } from '@mantine/core';
+import { type ReactNode, useEffect } from 'react';
+import type { Paging } from '../../data/use-paged-list.ts';
+import { count } from '../../data/words.ts';
+import { Empty } from '../states.tsx';
+import type { Column } from './column.ts';
+import classes from './table.module.css';
+import { TableHead } from './table-head.tsx';
+import { TableRow } from './table-row.tsx';
+import { useSortedRows } from './use-sorted-rows.ts';
+import { useVisibleRows } from './use-visible-rows.ts';
+
+interface Props<Row> {
+  /** Names the table for screen readers. */
+  name: string;
+  rows: readonly Row[];
+  /** Keep it a constant or memoised, or every row is drawn again on each render. */
+  columns: Column<Row>[];
+  rowKey: (row: Row) => string;
+  /** Makes the first cell a button, and the whole row clickable. */
+  onOpen?: (row: Row) => void;
+  /** Search and filters. */
+  toolbar?: ReactNode;
+  empty?: ReactNode;
+  /** From `usePagedList`. The next page loads as the end comes near. */
+  paging?: Paging<Row>;
+}
+
+const NARROWEST_COLUMN = 130;
+
+/** Every list of the dashboard: sortable, and drawing only the rows in view. */
+export function DataTable<Row extends object>(props: Props<Row>) {
+  const { name, columns, rowKey, onOpen, toolbar, empty, paging } = props;
+  const { rows, ...sorting } = useSortedRows(props.rows, columns);
+  const { scroller, start, end, above, below, measure } = useVisibleRows(rows.length);
+  const minWidth = columns.reduce((sum, { width }) => sum + (width ?? NARROWEST_COLUMN), 0);
+
+  const loadMore = paging?.hasMore && end > rows.length - 10 ? paging.loadMore : undefined;
+  useEffect(() => loadMore?.(), [loadMore]);
+
+  return (
+    <Card padding={0}>
+      <Group px={20} py="sm" gap="xs" className="no-print">
+        {toolbar}
+        <Group gap="xs" ml="auto">
+          <Text size="xs" c="dimmed" role="status">
+            {count(rows.length, 'row')}
+            {paging?.hasMore && ' so far'}
+          </Text>
+        </Group>
+      </Group>
+      {/* biome-ignore lint/a11y/noNoninteractiveTabindex: the keyboard must be able to scroll it */}
+      <section ref={scroller} className={classes.scroller} aria-label={`${name} table`} tabIndex={0}>
+        {rows.length === 0 ? (
+          (empty ?? <Empty title="Nothing here yet" />)
+        ) : (
+          <table className={classes.table} style={{ minWidth }} aria-label={name} aria-rowcount={rows.length + 1}>
+            {/* Sorting part of a list would put the wrong rows first. */}
+            <TableHead columns={columns} sorting={paging?.hasMore ? undefined : sorting} />
+            <tbody>
+              {above > 0 && <tr style={{ height: above }} />}
+              {rows.slice(start, end).map((row, offset) => (
+                <TableRow
+                  key={rowKey(row)}
+                  row={row}
+                  index={start + offset}
+                  columns={columns}
+                  onOpen={onOpen}
+                  measure={measure}
+                />
+              ))}
+              {below > 0 && <tr style={{ height: below }} />}
+            </tbody>
+          </table>
+        )}
+      </section>
+    </Card>
+  );
+}
