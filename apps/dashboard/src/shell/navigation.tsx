@@ -1,8 +1,8 @@
 import { Box, Text, UnstyledButton } from '@mantine/core';
 import { LogOut } from 'lucide-react';
 import { NavLink } from 'react-router';
-import { signOut } from '../data/session.ts';
 import { useCoop } from '../data/coop.tsx';
+import { signOut } from '../data/session.ts';
 import { sections } from '../pages.ts';
 import { Awning } from '../ui/awning.tsx';
 import type { PageEntry } from './page-entry.ts';

@@ -25,14 +25,14 @@
   outline: none;
 }
 
-.skip:not(:focus) {
-  translate: 0 -200%;
-}
-
 .skip {
   position: fixed;
   z-index: 300;
   margin: 0.5rem;
+}
+
+.skip:not(:focus) {
+  translate: 0 -200%;
 }
 
 .sign {

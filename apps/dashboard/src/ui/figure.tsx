@@ -2,7 +2,15 @@ import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 /** A big number with its name, as on a stall's sign. */
-export function Figure({ label, value, note }: { label: string; value: ReactNode; note?: ReactNode }) {
+export function Figure({
+  label,
+  value,
+  note,
+}: {
+  label: string;
+  value: ReactNode;
+  note?: ReactNode;
+}) {
   return (
     <div>
       <Text c="dimmed">{label}</Text>

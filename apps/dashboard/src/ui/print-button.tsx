@@ -3,7 +3,12 @@ import { Printer } from 'lucide-react';
 
 export function PrintButton({ label = 'Print' }: { label?: string }) {
   return (
-    <Button variant="default" leftSection={<Printer />} className="no-print" onClick={() => print()}>
+    <Button
+      variant="default"
+      leftSection={<Printer />}
+      className="no-print"
+      onClick={() => print()}
+    >
       {label}
     </Button>
   );

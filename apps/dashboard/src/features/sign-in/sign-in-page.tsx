@@ -1,4 +1,4 @@
-import { createClient, appEndpoints } from '@food-basket/api';
+import { appEndpoints, createClient } from '@food-basket/api';
 import { Anchor, Button, PasswordInput, Text, TextInput } from '@mantine/core';
 import { setToken } from '../../data/token.ts';
 import { useRead } from '../../data/use-read.ts';
@@ -19,8 +19,17 @@ export function SignInPage() {
   return (
     <Door title="Staff sign-in" about={coop.data?.name ?? 'Food Basket'}>
       <Fields form={form}>
-        <TextInput label="E-mail" type="email" autoComplete="username" {...form.getInputProps('email')} />
-        <PasswordInput label="Password" autoComplete="current-password" {...form.getInputProps('password')} />
+        <TextInput
+          label="E-mail"
+          type="email"
+          autoComplete="username"
+          {...form.getInputProps('email')}
+        />
+        <PasswordInput
+          label="Password"
+          autoComplete="current-password"
+          {...form.getInputProps('password')}
+        />
         <Button type="submit" loading={form.pending} mt="xs">
           Sign in
         </Button>

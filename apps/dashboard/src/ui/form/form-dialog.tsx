@@ -26,7 +26,13 @@ export function FormDialog({ form, title, action, onClose, danger, size, aside, 
   useReturnedFocus();
 
   return (
-    <Modal opened title={title} size={size ?? 520} onClose={askOrClose} classNames={{ body: classes.body }}>
+    <Modal
+      opened
+      title={title}
+      size={size ?? 520}
+      onClose={askOrClose}
+      classNames={{ body: classes.body }}
+    >
       <form noValidate onSubmit={form.submit} onInput={() => setAsking(false)}>
         <Stack>{children}</Stack>
         <Stack className={classes.footer} gap="sm">

@@ -29,7 +29,10 @@ export interface Submittable {
 }
 
 /** A Mantine form that is checked by its endpoint's own schema, and keeps its values if refused. */
-export function useEndpointForm<N extends Name, Values extends object>(name: N, options: Options<N, Values>) {
+export function useEndpointForm<N extends Name, Values extends object>(
+  name: N,
+  options: Options<N, Values>,
+) {
   const write = useWrite(name, options);
   const [problem, setProblem] = useState<string | null>(null);
   const shownFields = new Set<string>();
@@ -42,7 +45,9 @@ export function useEndpointForm<N extends Name, Values extends object>(name: N, 
     const errors = Object.entries(fields);
     const homeless = errors.filter(([path]) => !shownFields.has(path));
     flushSync(() => {
-      form.setErrors(Object.fromEntries(errors.map(([path, text]) => [path, fieldMessage(path, text)])));
+      form.setErrors(
+        Object.fromEntries(errors.map(([path, text]) => [path, fieldMessage(path, text)])),
+      );
       setProblem(homeless.map(([, text]) => messageOf(text)).join(' ') || null);
     });
     element.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
@@ -61,7 +66,8 @@ export function useEndpointForm<N extends Name, Values extends object>(name: N, 
     if (checked.fields) return;
     try {
       if (options.confirm && !(await options.confirm(values))) return;
-      const answer = await write.send({ params: options.params, body: checked.value } as Request<N>);
+      const request: unknown = { params: options.params, body: checked.value };
+      const answer = await write.send(request as Request<N>);
       form.resetDirty(values);
       await options.onSaved?.(answer);
     } catch (error) {

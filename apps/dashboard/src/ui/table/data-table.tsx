@@ -49,12 +49,22 @@ export function DataTable<Row extends object>(props: Props<Row>) {
           </Text>
         </Group>
       </Group>
-      {/* biome-ignore lint/a11y/noNoninteractiveTabindex: the keyboard must be able to scroll it */}
-      <section ref={scroller} className={classes.scroller} aria-label={`${name} table`} tabIndex={0}>
+      <section
+        ref={scroller}
+        className={classes.scroller}
+        aria-label={`${name} table`}
+        // biome-ignore lint/a11y/noNoninteractiveTabindex: the keyboard must be able to scroll it
+        tabIndex={0}
+      >
         {rows.length === 0 ? (
           (empty ?? <Empty title="Nothing here yet" />)
         ) : (
-          <table className={classes.table} style={{ minWidth }} aria-label={name} aria-rowcount={rows.length + 1}>
+          <table
+            className={classes.table}
+            style={{ minWidth }}
+            aria-label={name}
+            aria-rowcount={rows.length + 1}
+          >
             {/* Sorting part of a list would put the wrong rows first. */}
             <TableHead columns={columns} sorting={paging?.hasMore ? undefined : sorting} />
             <tbody>

@@ -13,26 +13,6 @@
   font-size: var(--mantine-font-size-sm);
   font-variant-numeric: tabular-nums;
 
-  & th,
-  & td {
-    padding: 0 0.75rem;
-    overflow: hidden;
-    text-align: left;
-    text-overflow: ellipsis;
-
-    &:first-child {
-      padding-left: 1.25rem;
-    }
-
-    &:last-child {
-      padding-right: 1.25rem;
-    }
-
-    &[data-numeric] {
-      text-align: right;
-    }
-  }
-
   & th {
     position: sticky;
     top: 0;
@@ -43,6 +23,25 @@
     font-size: var(--mantine-font-size-xs);
     font-weight: 600;
     white-space: nowrap;
+  }
+}
+
+.table tr > * {
+  padding-inline: 0.75rem;
+  overflow: hidden;
+  text-align: left;
+  text-overflow: ellipsis;
+
+  &:first-child {
+    padding-left: 1.25rem;
+  }
+
+  &:last-child {
+    padding-right: 1.25rem;
+  }
+
+  &[data-numeric] {
+    text-align: right;
   }
 }
 
