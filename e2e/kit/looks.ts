@@ -1,0 +1,42 @@
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+/** A fade that is under way has the wrong contrast, and makes a poor picture. */
+function settled(page: Page) {
+  return page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter((animation) => animation.effect?.getTiming().iterations !== Infinity)
+        .map((animation) => animation.finished),
+    ).then(() => undefined),
+  );
+}
+
+/** Fails on each serious or critical violation that axe finds on the page as it is now. */
+export async function expectAccessible(page: Page) {
+  await settled(page);
+  // Legacy mode saves opening a second page for every check; there are no frames to miss.
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+  expect(serious, `accessibility of ${page.url()}`).toEqual([]);
+}
+
+/** Saves NAME-light.png and NAME-dark.png in the folder that SCREENSHOTS names, if it is set. */
+export async function screenshot(page: Page, name: string) {
+  const folder = process.env.SCREENSHOTS;
+  if (!folder) return;
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    // Time for the theme to be drawn again.
+    await page.waitForTimeout(300);
+    await settled(page);
+    await page.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) });
+  }
+}

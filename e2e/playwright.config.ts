@@ -1,0 +1,34 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from '../scripts/setup/chromium.ts';
+import { DESKTOP, LAN_HOST, PHONE } from './kit/devices.ts';
+
+const executablePath = findChromium();
+
+export default defineConfig({
+  outputDir: '../test-results',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '50%',
+  reporter: 'list',
+  // Generous, because a slow machine must not fail a test: speed is for the benchmarks.
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 20_000,
+    locale: 'en-GB',
+    // Far from the co-op's, so that a screen which leans on the device's zone fails.
+    timezoneId: 'America/Los_Angeles',
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      ...(executablePath && { executablePath }),
+      args: [
+        '--disable-quic',
+        `--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost`,
+      ],
+    },
+  },
+  projects: [
+    { name: 'phone', testDir: 'app', use: PHONE },
+    { name: 'desktop', testDir: 'dashboard', use: DESKTOP },
+  ],
+});
