@@ -59,8 +59,10 @@ export async function startCoop({
       });
     },
     async stop() {
-      await server?.close();
+      if (!server) return;
+      await server.close();
       server = null;
+      await untilRefused(coop.url);
     },
     async runJobs() {
       for (const job of jobs) await job.run(coop.services);
@@ -87,4 +89,10 @@ export async function startCoop({
 
 function toDate(moment) {
   return new Date(moment.length === 16 ? toInstant(moment, ZONE) : moment);
+}
+
+/** Uses up fetch's kept-alive connections, which would otherwise fail the first call after a restart. */
+async function untilRefused(url) {
+  const failure = await fetch(url, { method: 'HEAD' }).catch((error) => error.cause);
+  if (['UND_ERR_SOCKET', 'ECONNRESET', 'EPIPE'].includes(failure?.code)) await untilRefused(url);
 }
