@@ -1,0 +1,15 @@
+/** "1 basket", "1,500 baskets". */
+export function count(amount: number, one: string, many = `${one}s`) {
+  return `${amount.toLocaleString('en')} ${amount === 1 ? one : many}`;
+}
+
+/** Monday first. Weekday 1 is Monday and 7 is Sunday, so its name is `WEEKDAYS[weekday - 1]`. */
+export const WEEKDAYS = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
