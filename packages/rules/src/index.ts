@@ -7,3 +7,4 @@ export * from './pickup-dates.ts';
 export * from './placing.ts';
 export * from './quantities.ts';
 export * from './search.ts';
+export * from './stock-level.ts';

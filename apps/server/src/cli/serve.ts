@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { readConfig } from '../config.ts';
+import { createSetUpLink } from '../features/first-run/set-up.ts';
 import { startServer } from '../server.ts';
 import { untilStopped } from './until-stopped.ts';
 
@@ -10,6 +11,9 @@ export const serveCommand = new Command('serve')
     const server = await startServer(config);
     console.log(`App:       ${config.publicUrl}/app/`);
     console.log(`Dashboard: ${config.publicUrl}/admin/`);
+    const setUpLink = await createSetUpLink(server.services);
+    if (setUpLink)
+      console.log(`\nOpen this one-time link to create the first staff account:\n${setUpLink}`);
     await untilStopped();
     await server.close();
   });

@@ -3,9 +3,12 @@ import { accountRoutes } from '../features/accounts/routes.ts';
 import { basketRoutes } from '../features/baskets/routes.ts';
 import { calendarRoutes } from '../features/calendar/routes.ts';
 import { catalogRoutes } from '../features/catalog/routes.ts';
+import { firstRunRoutes } from '../features/first-run/routes.ts';
 import { noticeRoutes } from '../features/notices/routes.ts';
 import { orderRoutes } from '../features/orders/routes.ts';
 import { peopleRoutes } from '../features/people/routes.ts';
+import { pickupPointRoutes } from '../features/pickup-points/routes.ts';
+import { pictureRoutes } from '../features/pictures/routes.ts';
 import { recipeRoutes } from '../features/recipes/routes.ts';
 import { settingsRoutes } from '../features/settings/routes.ts';
 import type { Handlers } from './handler.ts';
@@ -16,6 +19,9 @@ export const routes: Handlers<AllEndpoints> = {
   ...basketRoutes,
   ...calendarRoutes,
   ...catalogRoutes,
+  ...pickupPointRoutes,
+  ...pictureRoutes,
+  ...firstRunRoutes,
   ...noticeRoutes,
   ...orderRoutes,
   ...peopleRoutes,

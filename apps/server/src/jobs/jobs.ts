@@ -1,6 +1,7 @@
 import { write } from '../context.ts';
 import { forgetExpired } from '../features/accounts/forget-expired.ts';
 import { settleDueBaskets } from '../features/baskets/settle.ts';
+import { forgetUnusedPhotos } from '../features/pictures/photos.ts';
 import type { Services } from '../services.ts';
 
 /**
@@ -17,4 +18,9 @@ export interface Job {
 export const jobs: Job[] = [
   { name: 'basket statuses', everyMinutes: 60, run: settleDueBaskets },
   { name: 'expired records', everyMinutes: 60, run: (services) => write(services, forgetExpired) },
+  {
+    name: 'unused photos',
+    everyMinutes: 1440,
+    run: (services) => write(services, forgetUnusedPhotos),
+  },
 ];

@@ -13,7 +13,7 @@ import {
   pageQuery,
 } from '../schema.ts';
 
-export const pickupPoint = object({
+export const pickupPointShape = {
   id,
   name: anyText,
   active: flag,
@@ -25,7 +25,8 @@ export const pickupPoint = object({
   cutoff_time: timeOfDay,
   /** The dates that an order placed now can have, earliest first. */
   pickup_dates: array(date),
-});
+};
+export const pickupPoint = object(pickupPointShape);
 export type PickupPoint = Infer<typeof pickupPoint>;
 
 export const calendarEndpoints = defineEndpoints({

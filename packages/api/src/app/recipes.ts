@@ -5,7 +5,9 @@ import {
   flag,
   type Infer,
   id,
+  integer,
   listOf,
+  nullable,
   object,
   pageQuery,
   text,
@@ -18,6 +20,8 @@ export const recipeFields = {
   picture,
   ingredients: array(object({ name, measure: textOrEmpty(100) }), (list) => list.max(60)),
   instructions: text(10_000),
+  servings: nullable(integer(1, 100)),
+  minutes: nullable(integer(1, 10_000)),
   hidden: flag,
 };
 

@@ -1,15 +1,18 @@
-import { category, productShape } from '../app/catalog.ts';
+import { productShape } from '../app/catalog.ts';
 import { defineEndpoints } from '../endpoint.ts';
 import { allergens, MAX_STOCK, name, picture, priceCents, stockCount, taxRate } from '../fields.ts';
 import {
+  anyInteger,
   anyText,
   flag,
   type Infer,
   id,
+  instant,
   integer,
   listOf,
   nullable,
   object,
+  optional,
   pageQuery,
   partial,
   text,
@@ -41,6 +44,22 @@ export const productDetails = partial({
 const newProduct = object({ ...productFields, ...productDetails, stock: stockCount });
 export type NewProduct = Infer<typeof newProduct>;
 
+const editable = { ...partial(productFields), ...productDetails };
+const productEdits = object(editable);
+export type ProductEdits = Infer<typeof productEdits>;
+
+const stockMovement = object({
+  id,
+  created_at: instant,
+  delta: anyInteger,
+  stock_after: anyInteger,
+  kind: anyText,
+  reason: nullable(anyText),
+  /** Null for a job or the command line. */
+  actor_name: nullable(anyText),
+});
+export type StockMovement = Infer<typeof stockMovement>;
+
 const stockChange = object(
   partial({
     delta: integer(-MAX_STOCK, MAX_STOCK),
@@ -57,22 +76,6 @@ const stockChange = object(
 export type StockChange = Infer<typeof stockChange>;
 
 export const staffCatalogEndpoints = defineEndpoints({
-  listStaffCategories: {
-    method: 'GET',
-    path: '/staff/categories',
-    access: 'staff',
-    summary: 'The categories, in their order',
-    query: object(pageQuery),
-    answer: listOf(category),
-  },
-  createCategory: {
-    method: 'POST',
-    path: '/staff/categories',
-    access: 'staff',
-    summary: 'Add a category, last unless sort says otherwise',
-    body: object({ name, ...partial({ sort: integer(-1_000_000, 1_000_000), picture }) }),
-    answer: category,
-  },
   listStaffProducts: {
     method: 'GET',
     path: '/staff/products',
@@ -100,9 +103,18 @@ export const staffCatalogEndpoints = defineEndpoints({
     method: 'PATCH',
     path: '/staff/products/:id',
     access: 'staff',
-    summary: 'Change anything about a product but its stock',
-    body: object({ ...partial(productFields), ...productDetails }),
+    summary:
+      'Change anything about a product but its stock; refused if a field is no longer as seen',
+    body: object({ ...editable, seen: optional(productEdits) }),
     answer: staffProduct,
+  },
+  listStockMovements: {
+    method: 'GET',
+    path: '/staff/products/:id/stock',
+    access: 'staff',
+    summary: 'A product’s stock history, newest first',
+    query: object(pageQuery),
+    answer: listOf(stockMovement),
   },
   changeStock: {
     method: 'POST',

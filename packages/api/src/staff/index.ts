@@ -1,18 +1,26 @@
 import { appEndpoints } from '../app/index.ts';
 import { staffBasketEndpoints } from './baskets.ts';
 import { staffCatalogEndpoints } from './catalog.ts';
+import { staffCategoryEndpoints } from './categories.ts';
+import { firstRunEndpoints } from './first-run.ts';
 import { staffNoticeEndpoints } from './notices.ts';
 import { staffOrderEndpoints } from './orders.ts';
 import { staffPeopleEndpoints } from './people.ts';
+import { photoEndpoints } from './photos.ts';
 import { staffPickupPointEndpoints } from './pickup-points.ts';
+import { staffRecipeEndpoints } from './recipes.ts';
 import { staffSettingsEndpoints } from './settings.ts';
 
 export * from './baskets.ts';
 export * from './catalog.ts';
+export * from './categories.ts';
+export * from './first-run.ts';
 export * from './notices.ts';
 export * from './orders.ts';
 export * from './people.ts';
+export * from './photos.ts';
 export * from './pickup-points.ts';
+export * from './recipes.ts';
 export * from './settings.ts';
 
 /** The whole table, from which the routes, the dashboard's client and OpenAPI derive. */
@@ -20,6 +28,10 @@ export const allEndpoints = {
   ...appEndpoints,
   ...staffBasketEndpoints,
   ...staffCatalogEndpoints,
+  ...staffRecipeEndpoints,
+  ...photoEndpoints,
+  ...firstRunEndpoints,
+  ...staffCategoryEndpoints,
   ...staffNoticeEndpoints,
   ...staffOrderEndpoints,
   ...staffPeopleEndpoints,

@@ -1,7 +1,19 @@
-import { pickupPoint } from '../app/calendar.ts';
+import { pickupPoint, pickupPointShape } from '../app/calendar.ts';
 import { defineEndpoints } from '../endpoint.ts';
 import { name, timeOfDay, weekdays } from '../fields.ts';
-import { flag, integer, listOf, object, pageQuery, partial, textOrEmpty } from '../schema.ts';
+import {
+  anyInteger,
+  flag,
+  type Infer,
+  id,
+  integer,
+  listOf,
+  nullable,
+  object,
+  pageQuery,
+  partial,
+  textOrEmpty,
+} from '../schema.ts';
 
 const details = partial({
   active: flag,
@@ -12,6 +24,21 @@ const details = partial({
   cutoff_time: timeOfDay,
 });
 
+const staffPickupPoint = object({
+  ...pickupPointShape,
+  members: anyInteger,
+  trade_clients: anyInteger,
+});
+export type StaffPickupPoint = Infer<typeof staffPickupPoint>;
+
+/** Deactivating moves the people. Closed baskets and placed orders stay where they are. */
+const pickupPointUse = object({
+  people: anyInteger,
+  closed_baskets: anyInteger,
+  placed_orders: anyInteger,
+});
+export type PickupPointUse = Infer<typeof pickupPointUse>;
+
 export const staffPickupPointEndpoints = defineEndpoints({
   listStaffPickupPoints: {
     method: 'GET',
@@ -19,7 +46,7 @@ export const staffPickupPointEndpoints = defineEndpoints({
     access: 'staff',
     summary: 'Every pickup point, inactive ones too',
     query: object(pageQuery),
-    answer: listOf(pickupPoint),
+    answer: listOf(staffPickupPoint),
   },
   createPickupPoint: {
     method: 'POST',
@@ -35,6 +62,21 @@ export const staffPickupPointEndpoints = defineEndpoints({
     access: 'staff',
     summary: 'Change a pickup point',
     body: object({ ...partial({ name }), ...details }),
+    answer: pickupPoint,
+  },
+  getPickupPointUse: {
+    method: 'GET',
+    path: '/staff/pickup-points/:id/use',
+    access: 'staff',
+    summary: 'Who collects at a pickup point, and what is still to be collected there',
+    answer: pickupPointUse,
+  },
+  deactivatePickupPoint: {
+    method: 'POST',
+    path: '/staff/pickup-points/:id/deactivate',
+    access: 'staff',
+    summary: 'Deactivate a pickup point, move its people and their open baskets, and tell them',
+    body: object({ move_to: nullable(id) }),
     answer: pickupPoint,
   },
 });

@@ -1,7 +1,9 @@
 import type { Sql } from '../database.ts';
 import { up as core } from './001-core.ts';
+import { up as dashboard } from './002-dashboard.ts';
 
 /** In the order in which they run. A released one is never edited. */
 export const migrations: Record<string, (tx: Sql) => Promise<void>> = {
   '001-core': core,
+  '002-dashboard': dashboard,
 };

@@ -1,7 +1,15 @@
 import type { Generated } from 'kysely';
 
 export interface CoopTables {
-  settings: { id: number; name: string; time_zone: string; currency: string };
+  settings: {
+    id: number;
+    name: string;
+    time_zone: string;
+    currency: string;
+    checklist_hidden: Generated<boolean>;
+  };
+  set_up_link: { secret_hash: string; expires_at: string };
+  photo: { id: string; type: string; created_at: string; content: Uint8Array };
   pickup_point: {
     id: string;
     name: string;
@@ -29,6 +37,8 @@ export interface CoopTables {
     /** JSON. */
     ingredients: string;
     instructions: string;
+    servings: number | null;
+    minutes: number | null;
     hidden: Generated<boolean>;
   };
 }

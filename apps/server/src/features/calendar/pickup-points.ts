@@ -1,6 +1,7 @@
 import { type PickupPoint, Refusal } from '@food-basket/api';
 import { openPickupDates } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
+import { found } from '../../refusals.ts';
 import { byName } from '../../texts/by-name.ts';
 
 /** Pickup points by name, each with the dates that an order placed now can have. */
@@ -23,6 +24,10 @@ export async function listPickupPoints(
     const own = closures.filter((closure) => (closure.pickup_point_id ?? point.id) === point.id);
     return { ...point, pickup_dates: openPickupDates(point, own, wallNow) };
   });
+}
+
+export async function getPickupPoint(context: Context, id: string): Promise<PickupPoint> {
+  return found((await listPickupPoints(context, { id }))[0], 'pickup point');
 }
 
 export async function activePickupPoint(

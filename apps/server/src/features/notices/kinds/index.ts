@@ -1,8 +1,10 @@
 import { orderNotices } from './orders.ts';
+import { pickupPointNotices } from './pickup-points.ts';
 
 /** Stored notices name their kind, so a released kind keeps its name and its parameters. */
 export const noticeKinds = {
   ...orderNotices,
+  ...pickupPointNotices,
 };
 
 type Kinds = typeof noticeKinds;
