@@ -1,1 +1,2 @@
+export * from './matching.ts';
 export * from './recipe.ts';
