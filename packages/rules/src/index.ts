@@ -1,4 +1,5 @@
 export * from './allergens.ts';
+export * from './away.ts';
 export * from './basket-status.ts';
 export * from './dates.ts';
 export * from './languages.ts';

@@ -2,6 +2,7 @@ import type { AllEndpoints } from '@food-basket/api/staff';
 import { accountRoutes } from '../features/accounts/routes.ts';
 import { basketRoutes } from '../features/baskets/routes.ts';
 import { calendarRoutes } from '../features/calendar/routes.ts';
+import { calendarFeedRoutes } from '../features/calendar-feed/routes.ts';
 import { catalogRoutes } from '../features/catalog/routes.ts';
 import { firstRunRoutes } from '../features/first-run/routes.ts';
 import { noticeRoutes } from '../features/notices/routes.ts';
@@ -17,6 +18,7 @@ import type { Handlers } from './handler.ts';
 export const routes: Handlers<AllEndpoints> = {
   ...accountRoutes,
   ...basketRoutes,
+  ...calendarFeedRoutes,
   ...calendarRoutes,
   ...catalogRoutes,
   ...pickupPointRoutes,

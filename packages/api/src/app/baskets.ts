@@ -19,6 +19,7 @@ import {
   pageQuery,
   wallTime,
 } from '../schema.ts';
+import { pickupPoint } from './calendar.ts';
 
 export const CANCEL_CAUSES = ['member', 'staff', 'closure', 'away'] as const;
 export type CancelCause = (typeof CANCEL_CAUSES)[number];
@@ -64,7 +65,14 @@ export const basketDetail = object({ ...basketShape, lines: array(basketLine) })
 export type BasketDetail = Infer<typeof basketDetail>;
 
 export const basketExtras = object({
-  lines: productLines(object({ product_id: id, added_qty: quantity })),
+  lines: productLines(
+    object({
+      product_id: id,
+      added_qty: quantity,
+      /** True repeats these extras in every later basket, false stops that, and left out changes nothing. */
+      repeat: optional(flag),
+    }),
+  ),
   expected_prices: optional(pricesByProduct),
 });
 export type BasketExtras = Infer<typeof basketExtras>;
@@ -91,6 +99,22 @@ export const basketEndpoints = defineEndpoints({
     access: 'member',
     summary: 'Set the extras of the editable basket; lines left out stay as they are',
     body: basketExtras,
+    answer: basketDetail,
+  },
+  listBasketPickupPoints: {
+    method: 'GET',
+    path: '/baskets/:id/pickup-points',
+    access: 'member',
+    summary: 'The pickup points that are open on a basket’s day',
+    query: object(pageQuery),
+    answer: listOf(pickupPoint),
+  },
+  moveBasket: {
+    method: 'POST',
+    path: '/baskets/:id/move',
+    access: 'member',
+    summary: 'Pick one basket up somewhere else, until its cutoff',
+    body: object({ pickup_point_id: id }),
     answer: basketDetail,
   },
   cancelBasket: {

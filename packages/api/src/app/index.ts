@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts.ts';
 import { basketEndpoints } from './baskets.ts';
 import { calendarEndpoints } from './calendar.ts';
 import { catalogEndpoints } from './catalog.ts';
+import { memberRoutineEndpoints } from './member-routines.ts';
 import { noticeEndpoints } from './notices.ts';
 import { orderEndpoints } from './orders.ts';
 import { recipeEndpoints } from './recipes.ts';
@@ -10,6 +11,7 @@ export * from './accounts.ts';
 export * from './baskets.ts';
 export * from './calendar.ts';
 export * from './catalog.ts';
+export * from './member-routines.ts';
 export * from './notices.ts';
 export * from './orders.ts';
 export * from './recipes.ts';
@@ -20,6 +22,7 @@ export const appEndpoints = {
   ...basketEndpoints,
   ...calendarEndpoints,
   ...catalogEndpoints,
+  ...memberRoutineEndpoints,
   ...noticeEndpoints,
   ...orderEndpoints,
   ...recipeEndpoints,

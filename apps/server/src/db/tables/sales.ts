@@ -16,6 +16,8 @@ export interface SalesTables {
     price_cents: number;
     tax_rate: Generated<number>;
     extras_cents: Generated<number>;
+    /** Its member's repeating extras have had their one turn. */
+    repeats_added: Generated<boolean>;
   };
   basket_line: {
     basket_id: string;

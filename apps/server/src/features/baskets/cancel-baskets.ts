@@ -55,7 +55,13 @@ export async function cancelBaskets(
       .execute();
     await tx
       .updateTable('basket')
-      .set({ status: 'cancelled', cancel_cause: cause, is_free: false, extras_cents: 0 })
+      .set({
+        status: 'cancelled',
+        cancel_cause: cause,
+        is_free: false,
+        extras_cents: 0,
+        repeats_added: false,
+      })
       .where('id', 'in', ids)
       .where('status', '!=', 'cancelled')
       .execute();

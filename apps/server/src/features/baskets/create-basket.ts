@@ -7,6 +7,7 @@ import { wrongField } from '../../refusals.ts';
 import { toInstant } from '../../time.ts';
 import { findProfile } from '../accounts/profiles.ts';
 import { requireProducts } from '../catalog/products.ts';
+import { skipAwayBaskets } from './away.ts';
 import { getBasket } from './read-baskets.ts';
 import { settleMembers } from './settle.ts';
 
@@ -42,6 +43,7 @@ export async function createBasket(
     'basket_line',
     lines.filter((line) => line.default_qty > 0).map((line) => ({ ...line, basket_id: id })),
   );
+  await skipAwayBaskets(context, [id]);
   await settleMembers(context, [member.id]);
   return getBasket(context, member.id, id);
 }

@@ -5,12 +5,25 @@ import { insertAll } from '../../db/bulk.ts';
 import { moveStock } from '../stock/ledger.ts';
 import { takeShelf } from '../stock/shelf.ts';
 import { findBasket, getBasket } from './read-baskets.ts';
+import { markRepeats } from './repeats.ts';
 import { settleMembers } from './settle.ts';
 
 const NO_LINE = { default_qty: 0, added_qty: 0, unit_price_cents: null, tax_rate: null };
 
-/** Sets the extras of a member's editable basket. Only the difference moves stock. */
+/** Sets the extras of a member's editable basket, and which of them repeat. */
 export async function saveBasket(
+  context: Context,
+  memberId: string,
+  id: string,
+  extras: BasketExtras,
+): Promise<BasketDetail> {
+  const basket = await setExtras(context, memberId, id, extras);
+  await markRepeats(context, basket, extras.lines);
+  return basket;
+}
+
+/** Only the difference moves stock. */
+async function setExtras(
   context: Context,
   memberId: string,
   id: string,

@@ -2,16 +2,15 @@ import { monthOf, OPEN_STATUSES, settleBaskets } from '@food-basket/rules';
 import { type Context, read, write } from '../../context.ts';
 import { chunks } from '../../db/bulk.ts';
 import type { Services } from '../../services.ts';
+import { addRepeats } from './add-repeats.ts';
 
 /**
  * Brings these members' statuses and free marks up to date. Call it before reading their baskets in
  * a write, and again after adding, cancelling or reinstating any. Store a new or reinstated basket
  * as cancellable, and let this decide.
  */
-export async function settleMembers(
-  { tx, now }: Context,
-  memberIds: readonly string[],
-): Promise<void> {
+export async function settleMembers(context: Context, memberIds: readonly string[]): Promise<void> {
+  const { tx, now } = context;
   for (const members of chunks([...new Set(memberIds)])) {
     const ofMembers = tx.selectFrom('basket').where('member_id', 'in', members);
     const { earliestOpen } = await ofMembers
@@ -48,6 +47,13 @@ export async function settleMembers(
           .execute();
       }
     }
+    const noLongerCancellable = changed.filter(
+      ({ id, status }) => status !== 'cancellable' && before.get(id)?.status === 'cancellable',
+    );
+    await addRepeats(
+      context,
+      noLongerCancellable.map(({ id }) => id),
+    );
   }
 }
 

@@ -1,9 +1,11 @@
 import { orderNotices } from './orders.ts';
 import { pickupPointNotices } from './pickup-points.ts';
+import { repeatNotices } from './repeats.ts';
 
 /** Stored notices name their kind, so a released kind keeps its name and its parameters. */
 export const noticeKinds = {
   ...orderNotices,
+  ...repeatNotices,
   ...pickupPointNotices,
 };
 

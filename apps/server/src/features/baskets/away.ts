@@ -1,0 +1,92 @@
+import { type AwayPeriod, type NewAwayPeriod, Refusal } from '@food-basket/api';
+import { awayEffect, isAwayTooLong, MAX_AWAY_DAYS } from '@food-basket/rules';
+import type { Context } from '../../context.ts';
+import { chunks } from '../../db/bulk.ts';
+import { newId } from '../../db/ids.ts';
+import { found, wrongField } from '../../refusals.ts';
+import { cancelBaskets } from './cancel-baskets.ts';
+import { listBaskets } from './read-baskets.ts';
+import { settleMembers } from './settle.ts';
+
+const MAX_PERIODS = 24;
+
+export function listAwayPeriods({ tx, today }: Context, memberId: string): Promise<AwayPeriod[]> {
+  return tx
+    .selectFrom('away_period')
+    .select(['id', 'from_date', 'to_date'])
+    .where('member_id', '=', memberId)
+    .where('to_date', '>=', today)
+    .orderBy('from_date')
+    .execute();
+}
+
+/** Cancels the cancellable baskets of a date range, never the editable one, and remembers the range. */
+export async function createAwayPeriod(
+  context: Context,
+  memberId: string,
+  { expected_basket_ids: expected, ...range }: NewAwayPeriod,
+): Promise<AwayPeriod> {
+  if (range.to_date < range.from_date)
+    throw wrongField('to_date', 'The last day is before the first');
+  if (range.to_date < context.today) throw wrongField('to_date', 'These dates are over');
+  if (isAwayTooLong(range))
+    throw wrongField('to_date', `A time away lasts at most ${MAX_AWAY_DAYS} days`);
+  if ((await listAwayPeriods(context, memberId)).length >= MAX_PERIODS) {
+    throw new Refusal('invalid', `At most ${MAX_PERIODS} times away can be planned at once`);
+  }
+
+  await settleMembers(context, [memberId]);
+  const { cancelled } = awayEffect(await listBaskets(context, memberId), range);
+  if (
+    expected &&
+    (expected.length !== cancelled.length || cancelled.some(({ id }) => !expected.includes(id)))
+  ) {
+    throw new Refusal('conflict', 'The baskets of these dates have changed. Check them again.');
+  }
+  await cancelBaskets(context, cancelled, 'away');
+  const period = { id: newId(), ...range };
+  await context.tx
+    .insertInto('away_period')
+    .values({ ...period, member_id: memberId })
+    .execute();
+  return period;
+}
+
+export async function deleteAwayPeriod(
+  { tx }: Context,
+  memberId: string,
+  id: string,
+): Promise<void> {
+  const deleted = await tx
+    .deleteFrom('away_period')
+    .where('member_id', '=', memberId)
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirst();
+  found(deleted, 'time away');
+}
+
+/** Cancels those of some just-inserted baskets whose member will be away. Call it before settling. */
+export async function skipAwayBaskets(
+  { tx, now }: Context,
+  newBasketIds: readonly string[],
+): Promise<void> {
+  for (const ids of chunks(newBasketIds)) {
+    await tx
+      .updateTable('basket')
+      .set({ status: 'cancelled', cancel_cause: 'away' })
+      .where('id', 'in', ids)
+      .where('status', '=', 'cancellable')
+      .where('edit_cutoff', '>', now)
+      .where(({ exists, selectFrom }) =>
+        exists(
+          selectFrom('away_period')
+            .select('away_period.id')
+            .whereRef('away_period.member_id', '=', 'basket.member_id')
+            .whereRef('from_date', '<=', 'basket.delivery_date')
+            .whereRef('to_date', '>=', 'basket.delivery_date'),
+        ),
+      )
+      .execute();
+  }
+}
