@@ -14,8 +14,10 @@ import {
   nothing,
   nullable,
   object,
+  oneOf,
   optional,
   pageQuery,
+  wallTime,
 } from '../schema.ts';
 
 const repeat = object({
@@ -41,7 +43,26 @@ const newAwayPeriod = object({
 });
 export type NewAwayPeriod = Infer<typeof newAwayPeriod>;
 
+const reminder = object({
+  kind: oneOf(['cutoff', 'pickup']),
+  at: instant,
+  basket_id: id,
+  delivery_date: date,
+  edit_cutoff_local: wallTime,
+  pickup_point_name: nullable(anyText),
+  opening_hours: nullable(anyText),
+});
+export type Reminder = Infer<typeof reminder>;
+
 export const memberRoutineEndpoints = defineEndpoints({
+  listReminders: {
+    method: 'GET',
+    path: '/reminders',
+    access: 'member',
+    summary: 'When the caller’s phone should remind them of cutoffs and pickups',
+    query: object(pageQuery),
+    answer: listOf(reminder),
+  },
   listRepeats: {
     method: 'GET',
     path: '/repeats',

@@ -6,6 +6,7 @@ import { createBasket } from './create-basket.ts';
 import { moveOneBasket, pickupPointsFor } from './move-one-basket.ts';
 import { findBasket, getBasket, listBaskets } from './read-baskets.ts';
 import { readSettled } from './read-settled.ts';
+import { listReminders } from './reminders.ts';
 import { listRepeats, stopRepeats } from './repeats.ts';
 import { saveBasket } from './save-basket.ts';
 
@@ -31,6 +32,9 @@ export const basketRoutes = {
   },
   moveBasket: (context, { profile, params, body }) =>
     moveOneBasket(context, profile.id, params.id, body.pickup_point_id),
+
+  listReminders: async (context, { profile }) =>
+    wholeList(await listReminders(context, profile.id)),
 
   listRepeats: async (context, { profile }) => wholeList(await listRepeats(context, profile.id)),
   async stopRepeat(context, { profile, params }) {
