@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 import Joi from 'joi';
 
+const LOG_LEVELS = ['error', 'warn', 'info', 'debug'] as const;
+
 export interface Config {
   host: string;
   port: number;
@@ -9,33 +11,62 @@ export interface Config {
   databaseUrl: string | undefined;
   publicUrl: string | undefined;
   smtpUrl: string | undefined;
-  trustProxy: boolean | string;
+  /** How many proxies stand in front, or their addresses. */
+  trustProxy: number | string[];
   /** Requests a minute for each signed-in person. */
   rateLimit: number;
+  /** How many daily backups are kept. 0 turns them off. */
+  dailyBackups: number;
+  logLevel: (typeof LOG_LEVELS)[number];
 }
 
+/** Messages never repeat the value, which may hold a password. */
+const setting = (schema: Joi.Schema, must: string) =>
+  schema.empty('').error(([fault]) => new Error(`${fault?.path[0]} must be ${must}`));
+
+const proxyAddresses = Joi.array().items(
+  Joi.string().ip({ version: ['ipv4', 'ipv6'] }),
+  Joi.valid('loopback', 'linklocal', 'uniquelocal'),
+);
+
 const environment = Joi.object({
-  HOST: Joi.string().hostname().empty('').default('127.0.0.1'),
-  PORT: Joi.number().port().empty('').default(4000),
-  DATA_DIR: Joi.string().empty('').default('./data'),
-  DATABASE_URL: Joi.string()
-    .pattern(/^postgres(ql)?:\/\//)
-    .empty('')
-    .messages({ 'string.pattern.base': 'DATABASE_URL must start with postgres://' }),
-  PUBLIC_URL: Joi.string()
-    .uri({ scheme: ['http', 'https'] })
-    .replace(/\/+$/, '')
-    .empty(''),
-  SMTP_URL: Joi.string()
-    .uri({ scheme: ['smtp', 'smtps'] })
-    .empty(''),
-  TRUST_PROXY: Joi.alternatives(Joi.boolean(), Joi.string()).empty('').default(false),
-  RATE_LIMIT: Joi.number().integer().min(1).empty('').default(600),
+  HOST: setting(Joi.string().hostname().default('127.0.0.1'), 'a host name or an IP address'),
+  PORT: setting(Joi.number().port().default(4000), 'a number from 0 to 65535'),
+  DATA_DIR: setting(Joi.string().default('./data'), 'a folder'),
+  DATABASE_URL: setting(
+    Joi.string().pattern(/^postgres(ql)?:\/\//),
+    'an address such as postgres://user:password@host/database, or unset for SQLite',
+  ),
+  PUBLIC_URL: setting(
+    Joi.string()
+      .uri({ scheme: ['http', 'https'] })
+      .replace(/\/+$/, '')
+      .pattern(/^https?:\/\/[^/?#@]+$/),
+    'an address with no path, such as https://baskets.example.org',
+  ),
+  SMTP_URL: setting(
+    Joi.string().uri({ scheme: ['smtp', 'smtps'] }),
+    'an address such as smtps://user:password@host',
+  ),
+  TRUST_PROXY: setting(
+    Joi.alternatives(
+      Joi.boolean().cast('number'),
+      Joi.number().integer().min(0).max(10),
+      Joi.string().custom((list) => Joi.attempt(list.split(/\s*,\s*/), proxyAddresses)),
+    ).default(0),
+    'true, false, a number of proxies, or their addresses with commas between',
+  ),
+  RATE_LIMIT: setting(Joi.number().integer().min(1).default(600), 'a whole number above 0'),
+  DAILY_BACKUPS: setting(
+    Joi.number().integer().min(0).default(14),
+    'a whole number, or 0 for none',
+  ),
+  LOG_LEVEL: setting(Joi.valid(...LOG_LEVELS).default('info'), `one of ${LOG_LEVELS.join(', ')}`),
 }).unknown();
 
 export function readConfig(env: Record<string, string | undefined>): Config {
-  const { value, error } = environment.validate({ ...env }, { errors: { wrap: { label: false } } });
-  if (error) throw new Error(error.message);
+  const { value, error } = environment.validate({ ...env });
+  if (error) throw error;
   return {
     host: value.HOST,
     port: value.PORT,
@@ -45,5 +76,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     smtpUrl: value.SMTP_URL,
     trustProxy: value.TRUST_PROXY,
     rateLimit: value.RATE_LIMIT,
+    dailyBackups: value.DAILY_BACKUPS,
+    logLevel: value.LOG_LEVEL,
   };
 }

@@ -1,7 +1,6 @@
-/** Resolves on Ctrl-C or SIGTERM. */
+/** Resolves on Ctrl-C or SIGTERM. npm passes a signal on, so a second one must not cut the stop short. */
 export function untilStopped(): Promise<unknown> {
   return new Promise((resolve) => {
-    process.once('SIGINT', resolve);
-    process.once('SIGTERM', resolve);
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
   });
 }

@@ -7,10 +7,13 @@ const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 const { INT8, NUMERIC } = pg.types.builtins;
 
-export function openPostgres(connectionString: string): Database {
+/** How a restore tells that a server is using the database. */
+export const APPLICATION_NAME = 'food-basket';
+
+export function openPostgres(connectionString: string, name = APPLICATION_NAME): Database {
   // Apart, so that writes that wait for a lock never hold up a read.
-  const reader = connect(connectionString);
-  const writer = connect(connectionString);
+  const reader = connect(connectionString, name);
+  const writer = connect(connectionString, name);
   return {
     reader,
     async write(work, personId) {
@@ -39,12 +42,20 @@ function takeTurn(tx: Sql, personId: string | undefined) {
   return lock.execute(tx);
 }
 
-function connect(connectionString: string): Sql {
+function connect(connectionString: string, application_name: string): Sql {
   const types = new pg.TypeOverrides();
   // Counts, sums and cents all fit in a JavaScript number.
   types.setTypeParser(INT8, Number);
   types.setTypeParser(NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types, max: 8, connectionTimeoutMillis: 30_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    application_name,
+    types,
+    min: 1,
+    max: 8,
+    keepAlive: true,
+    connectionTimeoutMillis: 30_000,
+  });
   // A dropped connection fails its own query and is replaced; unheard, its event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));

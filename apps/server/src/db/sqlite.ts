@@ -1,9 +1,9 @@
-import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database, Sql } from './database.ts';
+import { lockFolder } from './folder-lock.ts';
 import { createWriteQueue } from './sqlite-write-queue.ts';
 
 export function sqliteFile(dataDir: string): string {
@@ -11,9 +11,14 @@ export function sqliteFile(dataDir: string): string {
 }
 
 export function openSqlite(dataDir: string): Database {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const writing = connect(sqliteFile(dataDir));
-  const reading = connect(sqliteFile(dataDir));
+  const unlock = lockFolder(dataDir, 'shared');
+  const db = openSqliteFile(sqliteFile(dataDir));
+  return { ...db, close: () => db.close().finally(unlock) };
+}
+
+export function openSqliteFile(file: string): Database {
+  const writing = connect(file);
+  const reading = connect(file);
   // The queue waits for the lock itself, since SQLite's own wait would block the process.
   writing.pragma('busy_timeout = 0');
   reading.pragma('query_only = ON');
@@ -41,7 +46,7 @@ function connect(file: string): Sqlite.Database {
   return connection;
 }
 
-function withKysely(connection: Sqlite.Database): Sql {
+export function withKysely(connection: Sqlite.Database): Sql {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     maxSize: 500_000,

@@ -1,26 +1,38 @@
-import helmet from '@fastify/helmet';
 import { type Endpoint, Refusal } from '@food-basket/api';
 import { allEndpoints } from '@food-basket/api/staff';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Services } from '../services.ts';
 import { sendError } from './errors.ts';
+import { stopGracefully } from './graceful-stop.ts';
 import type { Handler } from './handler.ts';
+import { logOptions, logRequests } from './logging.ts';
 import { registerOpenApi } from './openapi.ts';
 import { createRateLimit } from './rate-limit.ts';
 import { registerEndpoint } from './register-endpoint.ts';
 import { routes } from './routes.ts';
+import { registerSecurityHeaders } from './security-headers.ts';
 import { registerWebApps } from './web-apps.ts';
 
 const BODY_LIMIT = 512 * 1024;
+/** For a request to arrive whole, so that a caller who trickles cannot hold a connection. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 export async function createApp(
   services: Services,
   { log }: { log: boolean },
 ): Promise<FastifyInstance> {
   const { config, db } = services;
+  const { trustProxy } = config;
   const app = Fastify({
-    logger: log && { level: 'warn' },
-    trustProxy: config.trustProxy,
+    ...logOptions(log ? config.logLevel : 'silent'),
+    // Only the proxies' own entries in X-Forwarded-For count: a caller can write the earlier ones.
+    trustProxy: Array.isArray(trustProxy)
+      ? trustProxy
+      : trustProxy > 0 && ((_address, hop) => hop < trustProxy),
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
+    // Stopping waits for the requests under way, within a limit of its own.
+    pluginTimeout: 0,
     bodyLimit: BODY_LIMIT,
     routerOptions: { maxParamLength: 600 },
     frameworkErrors: sendError,
@@ -36,19 +48,9 @@ export async function createApp(
     throw new Refusal('not_found', 'There is nothing at this address');
   });
 
-  const isHttps = config.publicUrl?.startsWith('https:') ?? false;
-  await app.register(helmet, {
-    strictTransportSecurity: isHttps,
-    contentSecurityPolicy: {
-      directives: {
-        'img-src': ["'self'", 'data:', 'blob:'],
-        'font-src': ["'self'", 'data:'],
-        'style-src': ["'self'", "'unsafe-inline'"],
-        // It would break the app on a plain-HTTP address in the local network.
-        'upgrade-insecure-requests': isHttps ? [] : null,
-      },
-    },
-  });
+  logRequests(app);
+  stopGracefully(app);
+  await registerSecurityHeaders(app, config);
   await registerOpenApi(app);
 
   const limitRate = await createRateLimit(app, services);

@@ -1,5 +1,6 @@
 import { Refusal } from '@food-basket/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseOutage, isDiskFault } from '../faults.ts';
 
 export function sendError(
   error: FastifyError | Refusal,
@@ -7,7 +8,9 @@ export function sendError(
   reply: FastifyReply,
 ) {
   const refusal = toRefusal(error);
-  if (refusal.status >= 500) request.log.error({ err: error }, 'request failed');
+  if (refusal.status >= 500) {
+    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  }
   return reply.code(refusal.status).type('application/json').send(refusal.body);
 }
 
@@ -18,5 +21,9 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
   if (status === 403 || status === 404)
     return new Refusal('not_found', 'There is nothing at this address');
   if (status < 500) return new Refusal('invalid', error.message);
+  if (isDiskFault(error))
+    return new Refusal('unavailable', 'The server’s disk is full or faulty. Tell the co-op.');
+  if (isDatabaseOutage(error))
+    return new Refusal('unavailable', 'The database cannot be reached. Try again in a moment.');
   return new Refusal('internal', 'Something went wrong on the server. Try again in a moment.');
 }

@@ -1,6 +1,6 @@
 import { bytes, check, type Endpoint, Refusal, type Schema } from '@food-basket/api';
 import { pickLanguage } from '@food-basket/rules';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { type Context, read, write } from '../context.ts';
 import { writeOnce } from '../features/accounts/stored-writes.ts';
 import type { Services } from '../services.ts';
@@ -13,7 +13,7 @@ export interface Route {
   name: string;
   endpoint: Endpoint;
   handler: Handler<Endpoint>;
-  limitRate: (request: FastifyRequest) => Promise<void>;
+  limitRate: (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 }
 
 export function registerEndpoint(
@@ -30,7 +30,7 @@ export function registerEndpoint(
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
       if (endpoint.access !== 'anyone') request.caller = await identify(services, request);
-      await limitRate(request);
+      await limitRate(request, reply);
       admit(endpoint.access, request.caller);
     },
     async handler(request, reply) {

@@ -1,5 +1,6 @@
 import type { AllEndpoints } from '@food-basket/api/staff';
 import { accountRoutes } from '../features/accounts/routes.ts';
+import { backupRoutes } from '../features/backups/routes.ts';
 import { basketRoutes } from '../features/baskets/routes.ts';
 import { calendarRoutes } from '../features/calendar/routes.ts';
 import { calendarFeedRoutes } from '../features/calendar-feed/routes.ts';
@@ -17,6 +18,7 @@ import type { Handlers } from './handler.ts';
 /** An endpoint with no handler is a type error here. */
 export const routes: Handlers<AllEndpoints> = {
   ...accountRoutes,
+  ...backupRoutes,
   ...basketRoutes,
   ...calendarFeedRoutes,
   ...calendarRoutes,

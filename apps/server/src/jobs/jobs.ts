@@ -1,5 +1,6 @@
 import { write } from '../context.ts';
 import { forgetExpired } from '../features/accounts/forget-expired.ts';
+import { backUpDaily } from '../features/backups/daily-backup.ts';
 import { settleDueBaskets } from '../features/baskets/settle.ts';
 import { forgetUnusedPhotos } from '../features/pictures/photos.ts';
 import type { Services } from '../services.ts';
@@ -23,4 +24,5 @@ export const jobs: Job[] = [
     everyMinutes: 1440,
     run: (services) => write(services, forgetUnusedPhotos),
   },
+  { name: 'daily backup', everyMinutes: 60, run: backUpDaily },
 ];

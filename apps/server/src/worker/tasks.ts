@@ -10,4 +10,6 @@ export type Task<Input, Result> = (
 ) => Promise<Result>;
 
 /** Each is imported only in the worker that runs it, so the server never loads its libraries. */
-export const tasks = {} satisfies Record<string, () => Promise<Task<never, unknown>>>;
+export const tasks = {
+  backUp: async () => (await import('../features/backups/backup-folder.ts')).keepBackup,
+} satisfies Record<string, () => Promise<Task<never, unknown>>>;

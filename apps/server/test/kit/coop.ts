@@ -29,6 +29,8 @@ export async function startCoop({
     DATA_DIR: dataDir,
     DATABASE_URL: database.url,
     RATE_LIMIT: '1000000',
+    DAILY_BACKUPS: '0',
+    LOG_LEVEL: 'warn',
     ...env,
   };
   let time = toDate(now);

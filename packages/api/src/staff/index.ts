@@ -1,4 +1,5 @@
 import { appEndpoints } from '../app/index.ts';
+import { staffBackupEndpoints } from './backups.ts';
 import { staffBasketEndpoints } from './baskets.ts';
 import { staffCatalogEndpoints } from './catalog.ts';
 import { staffCategoryEndpoints } from './categories.ts';
@@ -11,6 +12,7 @@ import { staffPickupPointEndpoints } from './pickup-points.ts';
 import { staffRecipeEndpoints } from './recipes.ts';
 import { staffSettingsEndpoints } from './settings.ts';
 
+export * from './backups.ts';
 export * from './baskets.ts';
 export * from './catalog.ts';
 export * from './categories.ts';
@@ -26,6 +28,7 @@ export * from './settings.ts';
 /** The whole table, from which the routes, the dashboard's client and OpenAPI derive. */
 export const allEndpoints = {
   ...appEndpoints,
+  ...staffBackupEndpoints,
   ...staffBasketEndpoints,
   ...staffCatalogEndpoints,
   ...staffRecipeEndpoints,

@@ -2,10 +2,12 @@ import type { Sql } from '../database.ts';
 import { up as core } from './001-core.ts';
 import { up as dashboard } from './002-dashboard.ts';
 import { up as memberRoutines } from './007-member-routines.ts';
+import { up as requestCounts } from './010-request-counts.ts';
 
 /** In the order in which they run. A released one is never edited. */
 export const migrations: Record<string, (tx: Sql) => Promise<void>> = {
   '001-core': core,
   '002-dashboard': dashboard,
   '007-member-routines': memberRoutines,
+  '010-request-counts': requestCounts,
 };

@@ -1,3 +1,4 @@
+import { addressOf } from '../../http/address.ts';
 import type { Routes } from '../../http/handler.ts';
 import { found } from '../../refusals.ts';
 import { endSession } from './sessions.ts';
@@ -6,7 +7,8 @@ import { findStoredWrite } from './stored-writes.ts';
 
 export const accountRoutes = {
   signIn: {
-    direct: ({ services, body, request }) => signIn(services, { ...body, address: request.ip }),
+    direct: ({ services, body, request }) =>
+      signIn(services, { ...body, address: addressOf(request) }),
   },
 
   getSession: { direct: async ({ caller: { user, profile } }) => ({ user, profile }) },
