@@ -1,0 +1,1 @@
+export { TradeTabs as default } from '@/navigation/role-tabs';

@@ -1,0 +1,1 @@
+export { Crashed as ErrorBoundary, RootLayout as default } from '@/navigation/root-layout';

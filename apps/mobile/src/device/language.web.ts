@@ -1,0 +1,3 @@
+export const announceLanguage = (language: string) => {
+  document.documentElement.lang = language;
+};

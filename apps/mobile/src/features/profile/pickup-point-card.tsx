@@ -1,0 +1,42 @@
+import type { List, PickupPoint, Profile } from '@food-basket/api';
+import { describeError } from '@/data/errors';
+import type { Read } from '@/data/use-read';
+import { Callout } from '@/ui/callout';
+import { Card } from '@/ui/card';
+import { Choices } from '@/ui/choices';
+import { Loading } from '@/ui/states';
+import { Heading, Text } from '@/ui/text';
+import { showSuccess } from '@/ui/toast';
+import { useTexts } from './texts';
+import { useUpdateProfile } from './use-update-profile';
+
+type Props = { points: Read<List<PickupPoint>>; profile: Profile };
+
+export function PickupPointCard({ points, profile }: Props) {
+  const t = useTexts();
+  const update = useUpdateProfile(t('pickupPoint'), () => showSuccess(t('pickupPointSaved')));
+  const items = points.data?.items;
+  const chosen = items?.some(({ id }) => id === profile.pickup_point_id);
+
+  return (
+    <Card>
+      <Heading>{t('pickupPoint')}</Heading>
+      {!items && (points.error ? <Callout title={describeError(points.error)} /> : <Loading />)}
+      {items && !chosen && <Callout title={t(items.length ? 'choosePoint' : 'noPoints')} />}
+      <Choices
+        label={t('pickupPoint')}
+        value={profile.pickup_point_id}
+        disabled={update.disabled}
+        options={(items ?? []).map(({ id, name, address, opening_hours }) => ({
+          value: id,
+          label: name,
+          detail: [address, opening_hours].filter(Boolean).join('\n'),
+        }))}
+        onChoose={(pickup_point_id) => update.send({ body: { pickup_point_id } })}
+      />
+      <Text variant="caption" color="muted">
+        {t(profile.role === 'member' ? 'movesBaskets' : 'keepsOrders')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useAuth } from '@/data/session';
+import { useRead } from '@/data/use-read';
+import { signOut } from '@/features/auth/auth';
+import { useTexts as useTabTexts } from '@/navigation/texts';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { Scroll } from '@/ui/list';
+import { Picture } from '@/ui/picture';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { LanguageRow } from './language-row';
+import { PickupPointCard } from './pickup-point-card';
+import { useTexts } from './texts';
+
+export function ProfileScreen() {
+  const t = useTexts();
+  const title = useTabTexts()('profile');
+  const session = useAuth((state) => state.session);
+  const coop = useRead('getCoop').data;
+  const points = useRead('listPickupPoints');
+  if (!session) return null;
+  const { profile, user } = session;
+
+  return (
+    <Screen title={title} subtitle={coop?.name} read={points}>
+      <Scroll onRefresh={points.refresh}>
+        <Card>
+          <Row stack gap="lg">
+            <Picture picture={profile.role === 'member' ? 'basket' : 'cooking'} size={64} />
+            <Column grow>
+              <Text variant="heading">{profile.display_name}</Text>
+              <Text variant="detail" color="muted">
+                {user.email}
+              </Text>
+            </Column>
+          </Row>
+        </Card>
+        <PickupPointCard points={points} profile={profile} />
+        <Card>
+          <LanguageRow choice={profile.language} />
+        </Card>
+        <Button kind="danger" icon={LogOut} label={t('signOut')} onPress={signOut} />
+      </Scroll>
+    </Screen>
+  );
+}

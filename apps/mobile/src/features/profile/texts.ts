@@ -1,0 +1,48 @@
+import { defineCatalog } from '@/i18n/catalog';
+
+export const { useTexts } = defineCatalog('profile', {
+  en: {
+    pickupPoint: 'Pickup point',
+    pickupPointSaved: 'Pickup point saved',
+    choosePoint: 'Choose where you pick up',
+    noPoints: 'The co-op has no pickup points yet',
+    movesBaskets: 'A change moves every basket that has not closed yet.',
+    keepsOrders: 'Orders that are already placed keep their pickup point.',
+    language: 'Language',
+    deviceLanguage: 'Same as this device',
+    signOut: 'Sign out',
+  },
+  es: {
+    pickupPoint: 'Punto de recogida',
+    pickupPointSaved: 'Punto de recogida guardado',
+    choosePoint: 'Elige dónde recoges',
+    noPoints: 'La cooperativa aún no tiene puntos de recogida',
+    movesBaskets: 'El cambio se aplica a todas las cestas que aún no se han cerrado.',
+    keepsOrders: 'Los pedidos ya realizados conservan su punto de recogida.',
+    language: 'Idioma',
+    deviceLanguage: 'El de este dispositivo',
+    signOut: 'Cerrar sesión',
+  },
+  fr: {
+    pickupPoint: 'Point de retrait',
+    pickupPointSaved: 'Point de retrait enregistré',
+    choosePoint: 'Choisissez votre lieu de retrait',
+    noPoints: 'La coopérative n’a pas encore de point de retrait',
+    movesBaskets: 'Le changement vaut pour tous les paniers qui ne sont pas encore clos.',
+    keepsOrders: 'Les commandes déjà passées gardent leur point de retrait.',
+    language: 'Langue',
+    deviceLanguage: 'Celle de cet appareil',
+    signOut: 'Se déconnecter',
+  },
+  de: {
+    pickupPoint: 'Abholstelle',
+    pickupPointSaved: 'Abholstelle gespeichert',
+    choosePoint: 'Wähle, wo du abholst',
+    noPoints: 'Die Kooperative hat noch keine Abholstellen',
+    movesBaskets: 'Eine Änderung gilt für alle Körbe, die noch offen sind.',
+    keepsOrders: 'Aufgegebene Bestellungen behalten ihre Abholstelle.',
+    language: 'Sprache',
+    deviceLanguage: 'Wie dieses Gerät',
+    signOut: 'Abmelden',
+  },
+});

@@ -1,0 +1,55 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, type Ref, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { RefreshControl } from './refresh-control';
+import { space, useColors } from './theme';
+
+type Refreshable = { onRefresh?: () => Promise<unknown> };
+
+function useRefreshControl({ onRefresh }: Refreshable) {
+  const { leaf } = useColors();
+  const [refreshing, setRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+  const refresh = () => {
+    setRefreshing(true);
+    onRefresh().finally(() => setRefreshing(false));
+  };
+  return (
+    <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={leaf} colors={[leaf]} />
+  );
+}
+
+const padding = { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl };
+const Gap = () => <View style={{ height: space.md }} />;
+
+type ListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> &
+  Refreshable & { ref?: Ref<FlashListRef<Item>> };
+
+/** A screen's rows. Only those in view exist, and pulling down refreshes. */
+export function List<Item>({ onRefresh, ...rest }: ListProps<Item>) {
+  return (
+    <FlashList
+      contentContainerStyle={padding}
+      ItemSeparatorComponent={Gap}
+      keyboardShouldPersistTaps="handled"
+      // New rows arrive at the top, and must be seen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={useRefreshControl({ onRefresh })}
+      {...rest}
+    />
+  );
+}
+
+/** A screen's cards, when there are few. */
+export function Scroll({ onRefresh, children }: Refreshable & { children: ReactNode }) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[padding, { gap: space.lg, flexGrow: 1 }]}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl({ onRefresh })}
+    >
+      {children}
+    </ScrollView>
+  );
+}

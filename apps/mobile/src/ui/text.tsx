@@ -1,0 +1,33 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { type ColorName, maxGrowth, typeScale, useColors } from './theme';
+
+type Variant = keyof typeof typeScale;
+type Props = TextProps & { variant?: Variant; color?: ColorName; bold?: boolean; center?: boolean };
+
+const growth: Partial<Record<Variant, number>> = maxGrowth;
+
+export function Text({ variant = 'body', color = 'ink', bold, center, style, ...rest }: Props) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={growth[variant]}
+      style={[
+        typeScale[variant],
+        { color: colors[color], fontVariant: ['tabular-nums'], flexShrink: 1, maxWidth: '100%' },
+        bold && { fontWeight: '600' },
+        center && { textAlign: 'center' },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+/** Names a group of rows or cards. */
+export function Heading({ children }: { children: string }) {
+  return (
+    <Text variant="heading" role="heading" aria-level={2}>
+      {children}
+    </Text>
+  );
+}

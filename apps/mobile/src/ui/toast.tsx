@@ -1,0 +1,50 @@
+import { Toaster, toast } from 'sonner-native';
+import { t } from './texts';
+import { radius, space, touchTarget, typeScale, useColors } from './theme';
+
+// The text is the id, so that pressing twice does not pile up two of the same.
+export const showSuccess = (message: string) => toast.success(message, { id: message });
+
+export const showError = (message: string, retry?: () => void) =>
+  toast.error(message, {
+    id: message,
+    important: true,
+    ...(retry && {
+      duration: 10_000,
+      action: {
+        label: t('retry'),
+        onClick: () => {
+          toast.dismiss(message);
+          retry();
+        },
+      },
+    }),
+  });
+
+export const dismissToasts = () => toast.dismiss();
+
+export function ToastHost() {
+  const colors = useColors();
+  return (
+    <Toaster
+      position="top-center"
+      offset={space.sm}
+      toastOptions={{
+        style: {
+          backgroundColor: colors.surface,
+          borderColor: colors.line,
+          borderWidth: 1,
+          borderRadius: radius.control,
+        },
+        titleStyle: { ...typeScale.detail, color: colors.ink },
+        actionButtonStyle: {
+          minHeight: touchTarget,
+          justifyContent: 'center',
+          backgroundColor: colors.paleLeaf,
+          borderColor: colors.paleLeaf,
+        },
+        actionButtonTextStyle: { ...typeScale.detail, color: colors.leaf },
+      }}
+    />
+  );
+}
