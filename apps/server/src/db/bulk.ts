@@ -1,4 +1,5 @@
 import { CompiledQuery, type Insertable } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { isPostgres, type Sql } from './database.ts';
 import type { Tables } from './tables/index.ts';
 
@@ -8,6 +9,20 @@ export function chunks<T>(items: readonly T[], size = 500): T[][] {
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+const statements = new LRUCache<
+  string,
+  string,
+  { into: string; rows: number; columns: number; isNumbered: boolean }
+>({
+  max: 100,
+  memoMethod(_key, _stale, { context: { into, rows, columns, isNumbered } }) {
+    const slots = Array.from({ length: rows * columns }, (_, index) =>
+      isNumbered ? `$${index + 1}` : '?',
+    );
+    return `${into}(${chunks(slots, columns).join('), (')})`;
+  },
+});
 
 /**
  * Inserts any number of rows, or none, with the columns that the first one names. The SQL is
@@ -19,16 +34,17 @@ export async function insertAll<T extends keyof Tables>(
   rows: readonly Insertable<Tables[T]>[],
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}) as (keyof Insertable<Tables[T]> & string)[];
-  const isNumbered = isPostgres(tx);
   for (const chunk of chunks(rows, 200)) {
-    const values: unknown[] = [];
-    const tuples = chunk.map((row) =>
-      columns.map((column) => {
-        values.push(row[column] ?? null);
-        return isNumbered ? `$${values.length}` : '?';
-      }),
-    );
-    const statement = `insert into "${table}" ("${columns.join('", "')}") values (${tuples.join('), (')})`;
+    const values = [];
+    for (const row of chunk) for (const column of columns) values.push(row[column] ?? null);
+    const into = `insert into "${table}" ("${columns.join('", "')}") values `;
+    const context = {
+      into,
+      rows: chunk.length,
+      columns: columns.length,
+      isNumbered: isPostgres(tx),
+    };
+    const statement = statements.memo(`${context.isNumbered} ${chunk.length} ${into}`, { context });
     await tx.executeQuery(CompiledQuery.raw(statement, values));
   }
 }

@@ -1,6 +1,7 @@
 import type { Session, SignedIn } from '@food-basket/api';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/database.ts';
+import { prepared } from '../../db/prepared.ts';
 import { addTime, DAY_MS } from '../../time.ts';
 import { digest, newSecret } from './secrets.ts';
 
@@ -9,28 +10,24 @@ const SESSION_DAYS = { app: 180, staff: 14 };
 
 export interface Caller extends Session {
   tokenHash: string;
+  expiresAt: string;
 }
 
-export async function findCaller(tx: Sql, token: string, now: string): Promise<Caller | undefined> {
-  const tokenHash = digest(token);
-  const row = await tx
+const selectCaller = prepared((tx, { tokenHash, now }: { tokenHash: string; now: string }) =>
+  tx
     .selectFrom('session')
     .innerJoin('account', 'account.id', 'session.account_id')
     .leftJoin('profile', 'profile.id', 'account.id')
-    .select([
-      'account.id',
-      'email',
-      'is_staff',
-      'role',
-      'display_name',
-      'pickup_point_id',
-      'push_token',
-      'language',
-    ])
+    .select(['account.id', 'email', 'is_staff', 'expires_at'])
+    .select(['role', 'display_name', 'pickup_point_id', 'push_token', 'language'])
     .where('token_hash', '=', tokenHash)
     .where('expires_at', '>', now)
-    .where('account.active', '=', true)
-    .executeTakeFirst();
+    .where('account.active', '=', true),
+);
+
+export async function findCaller(tx: Sql, token: string, now: string): Promise<Caller | undefined> {
+  const tokenHash = digest(token);
+  const [row] = await selectCaller(tx, { tokenHash, now });
   if (!row) return undefined;
   const { id, email, is_staff, role, display_name, pickup_point_id, push_token, language } = row;
   const profile = role && {
@@ -41,7 +38,7 @@ export async function findCaller(tx: Sql, token: string, now: string): Promise<C
     push_token,
     language,
   };
-  return { tokenHash, user: { id, email, is_staff }, profile };
+  return { tokenHash, expiresAt: row.expires_at, user: { id, email, is_staff }, profile };
 }
 
 export async function startSession(

@@ -1,5 +1,7 @@
 import { Refusal } from '@food-basket/api';
 import type { Context } from '../../context.ts';
+import { prepared } from '../../db/prepared.ts';
+import type { Tables } from '../../db/tables/index.ts';
 import { addTime, DAY_MS } from '../../time.ts';
 import { digest } from './secrets.ts';
 
@@ -13,14 +15,24 @@ interface KeyedWrite {
   body: unknown;
 }
 
-export function findStoredWrite({ tx, now }: Context, accountId: string, key: string) {
-  return tx
+const selectWrite = prepared((tx, given: { accountId: string; key: string; since: string }) =>
+  tx
     .selectFrom('stored_write')
     .select(['request_hash', 'answer'])
-    .where('account_id', '=', accountId)
-    .where('key', '=', key)
-    .where('created_at', '>', addTime(now, -REPLAY_MS))
-    .executeTakeFirst();
+    .where('account_id', '=', given.accountId)
+    .where('key', '=', given.key)
+    .where('created_at', '>', given.since),
+);
+
+const storeWrite = prepared((tx, { account_id, key, ...record }: Tables['stored_write']) =>
+  tx
+    .insertInto('stored_write')
+    .values({ account_id, key, ...record })
+    .onConflict((expired) => expired.columns(['account_id', 'key']).doUpdateSet(record)),
+);
+
+export async function findStoredWrite({ tx, now }: Context, accountId: string, key: string) {
+  return (await selectWrite(tx, { accountId, key, since: addTime(now, -REPLAY_MS) }))[0];
 }
 
 /** Commits the answer together with the write, and gives it again to a retry. */
@@ -38,11 +50,12 @@ export async function writeOnce<T>(
     throw new Refusal('idempotency_conflict', 'This Idempotency-Key was used for another request');
 
   const answer = await work(context);
-  const record = { request_hash, answer: JSON.stringify(answer), created_at: context.now };
-  await context.tx
-    .insertInto('stored_write')
-    .values({ account_id: accountId, key, ...record })
-    .onConflict((expired) => expired.columns(['account_id', 'key']).doUpdateSet(record))
-    .execute();
+  await storeWrite(context.tx, {
+    account_id: accountId,
+    key,
+    request_hash,
+    answer: JSON.stringify(answer),
+    created_at: context.now,
+  });
   return answer;
 }

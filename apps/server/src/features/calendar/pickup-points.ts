@@ -1,29 +1,46 @@
 import { type PickupPoint, Refusal } from '@food-basket/api';
 import { openPickupDates } from '@food-basket/rules';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
+import { prepared } from '../../db/prepared.ts';
 import { found } from '../../refusals.ts';
 import { byName } from '../../texts/by-name.ts';
+
+const selectPoint = prepared((tx, { id }: { id: string }) =>
+  tx.selectFrom('pickup_point').selectAll().where('id', '=', id),
+);
+
+const selectClosures = prepared((tx, { today }: { today: string }) =>
+  tx
+    .selectFrom('closure')
+    .select(['from_date', 'to_date', 'pickup_point_id'])
+    .where('to_date', '>=', today),
+);
+
+// Every order needs its pickup point's open dates, and they change at most once a minute.
+const openDates = new LRUCache<string, string[], Parameters<typeof openPickupDates>>({
+  max: 500,
+  memoMethod: (_key, _stale, { context }) => openPickupDates(...context),
+});
 
 /** Pickup points by name, each with the dates that an order placed now can have. */
 export async function listPickupPoints(
   { tx, today, wallNow }: Context,
-  filter: { id?: string; active?: true } = {},
+  { id, active }: { id?: string; active?: true } = {},
 ): Promise<PickupPoint[]> {
-  const points = await tx
-    .selectFrom('pickup_point')
-    .selectAll()
-    .where((eb) => eb.and(filter))
-    .execute();
-  const closures = await tx
-    .selectFrom('closure')
-    .select(['from_date', 'to_date', 'pickup_point_id'])
-    .where('to_date', '>=', today)
-    .execute();
-  return points.sort(byName).map((row) => {
-    const point = { ...row, weekdays: JSON.parse(row.weekdays) as number[] };
-    const own = closures.filter((closure) => (closure.pickup_point_id ?? point.id) === point.id);
-    return { ...point, pickup_dates: openPickupDates(point, own, wallNow) };
-  });
+  const points = await (id === undefined
+    ? tx.selectFrom('pickup_point').selectAll().execute()
+    : selectPoint(tx, { id }));
+  const closures = await selectClosures(tx, { today });
+  return points
+    .filter((point) => point.active || !active)
+    .sort(byName)
+    .map((row) => {
+      const point = { ...row, weekdays: JSON.parse(row.weekdays) as number[] };
+      const own = closures.filter((closure) => (closure.pickup_point_id ?? point.id) === point.id);
+      const key = JSON.stringify([row.weekdays, row.lead_days, row.cutoff_time, own, wallNow]);
+      return { ...point, pickup_dates: openDates.memo(key, { context: [point, own, wallNow] }) };
+    });
 }
 
 export async function getPickupPoint(context: Context, id: string): Promise<PickupPoint> {

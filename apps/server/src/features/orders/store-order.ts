@@ -31,10 +31,9 @@ export async function storeOrder(
     };
   });
   const total_cents = linesTotal(lines);
-  await tx
-    .insertInto('trade_order')
-    .values({ ...head, total_cents, line_count: lines.length, dated_at: now })
-    .execute();
+  await insertAll(tx, 'trade_order', [
+    { ...head, total_cents, line_count: lines.length, dated_at: now },
+  ]);
   await insertAll(tx, 'order_line', lines);
   return total_cents;
 }

@@ -1,9 +1,12 @@
 import type { Selectable } from 'kysely';
 import type { Sql } from '../../db/database.ts';
+import { prepared } from '../../db/prepared.ts';
 import type { Tables } from '../../db/tables/index.ts';
 
 export type Settings = Selectable<Tables['settings']>;
 
-export function readSettings(tx: Sql): Promise<Settings> {
-  return tx.selectFrom('settings').selectAll().executeTakeFirstOrThrow();
+const selectSettings = prepared((tx) => tx.selectFrom('settings').selectAll());
+
+export async function readSettings(tx: Sql): Promise<Settings> {
+  return (await selectSettings(tx, {}))[0] as Settings;
 }

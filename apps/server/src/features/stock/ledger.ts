@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import { chunks, insertAll } from '../../db/bulk.ts';
 import { isPostgres } from '../../db/database.ts';
 import { newId } from '../../db/ids.ts';
+import { prepared } from '../../db/prepared.ts';
 import type { MovementKind } from '../../db/tables/catalog.ts';
 
 export interface Movement {
@@ -21,6 +22,22 @@ export function outOfStock(productIds: string[]): Refusal {
   });
 }
 
+// Locking in the order of the ids keeps two buyers from waiting for each other.
+const lockProducts = prepared((tx, { ids }: { ids: string[] }) =>
+  tx.selectFrom('product').select('id').where('id', 'in', ids).orderBy('id').forNoKeyUpdate(),
+);
+
+const addToStock = prepared((tx, { ids, deltas }: { ids: string[]; deltas: number[] }) => {
+  const cases = ids.map((id, index) => sql`when ${id} then cast(${deltas[index]} as integer)`);
+  const stock = sql<number>`stock + case id ${sql.join(cases, sql` `)} end`;
+  return tx
+    .updateTable('product')
+    .set({ stock })
+    .where('id', 'in', ids)
+    .where(stock, '>=', 0)
+    .returning('id');
+});
+
 /**
  * The only way in which stock changes, so a product's stock is always the sum of its movements.
  * Refuses, naming the products, if any would go below 0.
@@ -36,24 +53,8 @@ export async function moveStock(
 
   const short = [];
   for (const ids of chunks([...totals.keys()].sort(), 100)) {
-    // Locking in the order of the ids keeps two buyers from waiting for each other.
-    if (isPostgres(tx))
-      await tx
-        .selectFrom('product')
-        .select('id')
-        .where('id', 'in', ids)
-        .orderBy('id')
-        .forNoKeyUpdate()
-        .execute();
-    const cases = ids.map((id) => sql`when ${id} then cast(${totals.get(id)} as integer)`);
-    const stock = sql<number>`stock + case id ${sql.join(cases, sql` `)} end`;
-    const moved = await tx
-      .updateTable('product')
-      .set({ stock })
-      .where('id', 'in', ids)
-      .where(stock, '>=', 0)
-      .returning('id')
-      .execute();
+    if (isPostgres(tx)) await lockProducts(tx, { ids });
+    const moved = await addToStock(tx, { ids, deltas: ids.map((id) => totals.get(id) ?? 0) });
     if (moved.length < ids.length)
       short.push(...ids.filter((id) => !moved.some((row) => row.id === id)));
   }

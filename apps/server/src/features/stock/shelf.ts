@@ -2,11 +2,21 @@ import { Refusal, type Role } from '@food-basket/api';
 import { beyondStock, changedPrices } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { isPostgres } from '../../db/database.ts';
+import { prepared } from '../../db/prepared.ts';
 import { outOfStock } from './ledger.ts';
 
 export const SOLD_TO = { member: 'for_baskets', trade: 'for_trade' } as const;
 
 export type Shelf = Awaited<ReturnType<typeof takeShelf>>;
+
+const selectProducts = prepared((tx, { ids }: { ids: string[] }) =>
+  tx
+    .selectFrom('product')
+    .select(['id', 'name', 'unit', 'price_cents', 'tax_rate'])
+    .select(['stock', 'active', 'for_baskets', 'for_trade'])
+    .where('id', 'in', ids)
+    .$if(isPostgres(tx), (query) => query.orderBy('id').forNoKeyUpdate()),
+);
 
 /** The products that a purchase names. Their stock holds still until the transaction ends. */
 export async function takeShelf(
@@ -15,25 +25,7 @@ export async function takeShelf(
   lines: readonly { product_id: string }[],
 ) {
   const ids = lines.map((line) => line.product_id);
-  const rows =
-    ids.length === 0
-      ? []
-      : await tx
-          .selectFrom('product')
-          .select([
-            'id',
-            'name',
-            'unit',
-            'price_cents',
-            'tax_rate',
-            'stock',
-            'active',
-            'for_baskets',
-            'for_trade',
-          ])
-          .where('id', 'in', ids)
-          .$if(isPostgres(tx), (query) => query.orderBy('id').forNoKeyUpdate())
-          .execute();
+  const rows = ids.length > 0 ? await selectProducts(tx, { ids }) : [];
   const products = new Map(rows.map((product) => [product.id, product]));
 
   /** To a buyer, a product that is unknown, archived or not sold to them has no stock. */
