@@ -16,6 +16,8 @@ export interface Database {
    * nothing with them but stock, through the ledger.
    */
   write<T>(work: (tx: Sql) => Promise<T>, personId?: string): Promise<T>;
+  /** Changes whenever any process commits. Only SQLite can tell this for less than a query costs. */
+  version?(): number;
   close(): Promise<void>;
 }
 

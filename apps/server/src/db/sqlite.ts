@@ -23,11 +23,16 @@ export function openSqliteFile(file: string): Database {
   writing.pragma('busy_timeout = 0');
   reading.pragma('query_only = ON');
 
+  // Pages that every order touches are copied out of the log once, rather than after each batch.
+  writing.pragma('wal_autocheckpoint = 10000');
+  const dataVersion = reading.prepare('pragma data_version').pluck();
+
   const writer = withKysely(writing);
   const queue = createWriteQueue(writing);
   return {
     reader: withKysely(reading),
     write: (work) => queue.run(() => work(writer)),
+    version: () => dataVersion.get() as number,
     async close() {
       await queue.drained();
       reading.close();

@@ -1,11 +1,13 @@
 import { type Access, Refusal } from '@food-basket/api';
 import type { FastifyRequest } from 'fastify';
+import type { Remember } from '../db/read-cache.ts';
 import { type Caller, findCaller } from '../features/accounts/sessions.ts';
 import type { Services } from '../services.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | undefined;
+    remember: Remember;
   }
 }
 
@@ -22,7 +24,11 @@ export async function identify(
   request: FastifyRequest,
 ): Promise<Caller | undefined> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  return token ? findCaller(db.reader, token, clock().toISOString()) : undefined;
+  if (!token) return undefined;
+  const now = clock().toISOString();
+  return request.remember(`caller ${token}`, () => findCaller(db.reader, token, now), {
+    isCurrent: (caller) => caller !== undefined && now < caller.expiresAt,
+  });
 }
 
 export function admit(access: Access, caller: Caller | undefined): void {

@@ -1,6 +1,7 @@
 import { type Endpoint, Refusal } from '@food-basket/api';
 import { allEndpoints } from '@food-basket/api/staff';
 import Fastify, { type FastifyInstance } from 'fastify';
+import { createReadCache } from '../db/read-cache.ts';
 import type { Services } from '../services.ts';
 import { sendError } from './errors.ts';
 import { stopGracefully } from './graceful-stop.ts';
@@ -38,6 +39,7 @@ export async function createApp(
     frameworkErrors: sendError,
   });
   app.decorateRequest('caller', undefined);
+  app.decorateRequest('remember');
   app.addContentTypeParser(
     'application/octet-stream',
     { parseAs: 'buffer' },
@@ -50,13 +52,14 @@ export async function createApp(
 
   logRequests(app);
   stopGracefully(app);
-  await registerSecurityHeaders(app, config);
+  registerSecurityHeaders(app, config);
   await registerOpenApi(app);
 
   const limitRate = await createRateLimit(app, services);
+  const openCache = createReadCache(db);
   for (const [name, endpoint] of Object.entries<Endpoint>(allEndpoints)) {
     const handler = routes[name as keyof typeof routes] as Handler<Endpoint>;
-    registerEndpoint(app, services, { name, endpoint, handler, limitRate });
+    registerEndpoint(app, services, { name, endpoint, handler, limitRate, openCache });
   }
   app.get('/health', async () => {
     await db.reader.selectFrom('settings').select('id').execute();

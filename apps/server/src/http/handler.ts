@@ -13,6 +13,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
 import type { Caller } from '../features/accounts/sessions.ts';
 import type { Services } from '../services.ts';
+import type { Caching } from './cached-answer.ts';
 
 /** A request that has passed its endpoint's access rule and schemas. */
 export interface Call<E extends Endpoint> {
@@ -29,6 +30,8 @@ export interface DirectCall<E extends Endpoint> extends Call<E> {
   request: FastifyRequest;
   reply: FastifyReply;
   read<T>(work: (context: Context) => Promise<T>): Promise<T>;
+  /** For the lists that every phone keeps asking for. Return what it gives unchanged. */
+  cached(caching: Caching<AnswerOf<E>>, load: () => Promise<AnswerOf<E>>): Promise<AnswerOf<E>>;
   /** The call's one transaction, under its Idempotency-Key. */
   write(work: (context: Context) => Promise<AnswerOf<E>>): Promise<AnswerOf<E>>;
 }

@@ -2,9 +2,11 @@ import { bytes, check, type Endpoint, Refusal, type Schema } from '@food-basket/
 import { pickLanguage } from '@food-basket/rules';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { type Context, read, write } from '../context.ts';
+import type { Remember } from '../db/read-cache.ts';
 import { writeOnce } from '../features/accounts/stored-writes.ts';
 import type { Services } from '../services.ts';
 import { admit, identify } from './access.ts';
+import { cachedAnswer } from './cached-answer.ts';
 import type { DirectCall, Handler } from './handler.ts';
 
 const PRINTABLE = /^[!-~]{1,200}$/;
@@ -14,12 +16,13 @@ export interface Route {
   endpoint: Endpoint;
   handler: Handler<Endpoint>;
   limitRate: (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+  openCache: () => Remember;
 }
 
 export function registerEndpoint(
   app: FastifyInstance,
   services: Services,
-  { name, endpoint, handler, limitRate }: Route,
+  { name, endpoint, handler, limitRate, openCache }: Route,
 ): void {
   app.route({
     method: endpoint.method,
@@ -29,6 +32,7 @@ export function registerEndpoint(
     // Before the body is read, so that a stranger cannot make us take in a large one.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
+      request.remember = openCache();
       if (endpoint.access !== 'anyone') request.caller = await identify(services, request);
       await limitRate(request, reply);
       admit(endpoint.access, request.caller);
@@ -51,6 +55,7 @@ export function registerEndpoint(
         request,
         reply,
         read: (work) => read(services, work, actorId),
+        cached: (caching, load) => cachedAnswer(request, reply, services.clock, caching, load),
         write(work) {
           const key = idempotencyKey(request);
           const once = (context: Context) =>

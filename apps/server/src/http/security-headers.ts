@@ -1,10 +1,11 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Config } from '../config.ts';
 
-export async function registerSecurityHeaders(app: FastifyInstance, { publicUrl }: Config) {
+export function registerSecurityHeaders(app: FastifyInstance, { publicUrl }: Config) {
   const isHttps = publicUrl?.startsWith('https:') ?? false;
-  await app.register(helmet, {
+  // Fastify's plugin for helmet works the policy out again for every request.
+  const setHeaders = helmet({
     strictTransportSecurity: isHttps,
     xFrameOptions: { action: 'deny' },
     contentSecurityPolicy: {
@@ -19,4 +20,7 @@ export async function registerSecurityHeaders(app: FastifyInstance, { publicUrl 
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }

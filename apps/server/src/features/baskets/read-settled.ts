@@ -1,5 +1,8 @@
+import type { Basket } from '@food-basket/api';
+import { isOpen } from '@food-basket/rules';
 import { type Context, read, write } from '../../context.ts';
 import type { Services } from '../../services.ts';
+import { addTime, MINUTE_MS } from '../../time.ts';
 import { isDue } from './read-baskets.ts';
 import { settleMembers } from './settle.ts';
 
@@ -20,4 +23,12 @@ export function readSettled<T>(
       { personId: memberId },
     );
   });
+}
+
+/** When the clock alone may next change a list of baskets: at a cutoff, or as the minute, and so perhaps the day, ends. */
+export function nextChange(baskets: readonly Basket[], now: string): string {
+  const nextMinute = addTime(`${now.slice(0, 16)}Z`, MINUTE_MS);
+  return baskets
+    .filter(isOpen)
+    .reduce((next, { edit_cutoff }) => (edit_cutoff < next ? edit_cutoff : next), nextMinute);
 }

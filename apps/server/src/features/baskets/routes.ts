@@ -5,16 +5,18 @@ import { cancelOwnBasket } from './cancel-baskets.ts';
 import { createBasket } from './create-basket.ts';
 import { moveOneBasket, pickupPointsFor } from './move-one-basket.ts';
 import { findBasket, getBasket, listBaskets } from './read-baskets.ts';
-import { readSettled } from './read-settled.ts';
+import { nextChange, readSettled } from './read-settled.ts';
 import { listReminders } from './reminders.ts';
 import { listRepeats, stopRepeats } from './repeats.ts';
 import { saveBasket } from './save-basket.ts';
 
 export const basketRoutes = {
   listBaskets: {
-    direct: ({ services, profile }) =>
-      readSettled(services, profile.id, async (context) =>
-        wholeList(await listBaskets(context, profile.id)),
+    direct: ({ services, profile, cached }) =>
+      cached({ key: profile.id, until: ({ items }, now) => nextChange(items, now) }, () =>
+        readSettled(services, profile.id, async (context) =>
+          wholeList(await listBaskets(context, profile.id)),
+        ),
       ),
   },
   getBasket: {

@@ -14,8 +14,12 @@ import { createProduct, updateProduct } from './save-product.ts';
 
 export const catalogRoutes = {
   listCategories: async (context) => wholeList(await listCategories(context)),
-  listProducts: async (context, { profile }) =>
-    wholeList(await listProductsOnSale(context, profile.role)),
+  listProducts: {
+    direct: ({ profile: { role }, cached, read }) =>
+      cached({ key: role, shared: true }, async () =>
+        wholeList(await read((context) => listProductsOnSale(context, role))),
+      ),
+  },
 
   listStaffCategories: async (context) => wholeList(await listCategories(context)),
   createCategory: (context, { body }) => createCategory(context, body),

@@ -3,8 +3,12 @@ import { listNotices, markRead } from './read-notices.ts';
 import { createNotice } from './send-notices.ts';
 
 export const noticeRoutes = {
-  listNotices: (context, { profile, language, query }) =>
-    listNotices(context, profile, language, query.cursor),
+  listNotices: {
+    direct: ({ profile, language, query, cached, read }) =>
+      cached({ key: `${profile.id} ${language}` }, () =>
+        read((context) => listNotices(context, profile, language, query.cursor)),
+      ),
+  },
   readNotice: (context, { profile, language, params }) =>
     markRead(context, profile, language, params.id),
   createNotice: (context, { body }) => createNotice(context, body),

@@ -5,10 +5,15 @@ import { duplicateOrder, savedOrderId, saveOrder } from './saved-order.ts';
 import { voidOrder } from './void-orders.ts';
 
 export const orderRoutes = {
-  listOrders: async (context, { profile, query }) => ({
-    ...(await listOrders(context, profile.id, query.cursor)),
-    saved_order_id: await savedOrderId(context, profile.id),
-  }),
+  listOrders: {
+    direct: ({ profile, query, cached, read }) =>
+      cached({ key: profile.id }, () =>
+        read(async (context) => ({
+          ...(await listOrders(context, profile.id, query.cursor)),
+          saved_order_id: await savedOrderId(context, profile.id),
+        })),
+      ),
+  },
   getOrder: (context, { profile, params }) => getOrder(context, params.id, profile.id),
   saveOrder: (context, { profile, body }) => saveOrder(context, profile, body.lines),
   placeOrder: (context, { profile, body }) => placeOrder(context, profile, body),
