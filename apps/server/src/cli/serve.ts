@@ -9,11 +9,12 @@ export const serveCommand = new Command('serve')
   .action(async () => {
     const config = readConfig(process.env);
     const server = await startServer(config);
+    const stopped = untilStopped();
     console.log(`App:       ${config.publicUrl}/app/`);
     console.log(`Dashboard: ${config.publicUrl}/admin/`);
     const setUpLink = await createSetUpLink(server.services);
     if (setUpLink)
       console.log(`\nOpen this one-time link to create the first staff account:\n${setUpLink}`);
-    await untilStopped();
+    await stopped;
     await server.close();
   });
