@@ -1,13 +1,25 @@
 import * as icons from 'lucide-react';
-import { linked, type PageEntry } from './shell/page-entry.ts';
+import { linked, type PageEntry, unlinked } from './shell/page-entry.ts';
 
 const week: PageEntry[] = [];
 
-const stall: PageEntry[] = [];
+const stall: PageEntry[] = [
+  linked('/products', 'Products', icons.Carrot, () => import('./features/products/page.tsx')),
+  linked('/categories', 'Categories', icons.Tags, () => import('./features/categories/page.tsx')),
+  linked('/recipes', 'Recipes', icons.Soup, () => import('./features/recipes/page.tsx')),
+];
 
 const people: PageEntry[] = [];
 
 const setUp: PageEntry[] = [
+  linked(
+    '/pickup-points',
+    'Pickup points',
+    icons.MapPin,
+    () => import('./features/pickup-points/page.tsx'),
+  ),
+  linked('/settings', 'Settings', icons.Settings, () => import('./features/settings/page.tsx')),
+  unlinked('/getting-started', () => import('./features/first-run/checklist-page.tsx')),
   linked('/handbook', 'Handbook', icons.BookOpen, () => import('./features/handbook/page.tsx')),
 ];
 
@@ -20,4 +32,6 @@ export const sections = [
 ];
 
 /** Pages that a link opens without signing in. */
-export const publicPages: PageEntry[] = [];
+export const publicPages: PageEntry[] = [
+  unlinked('/set-up', () => import('./features/first-run/set-up-page.tsx')),
+];

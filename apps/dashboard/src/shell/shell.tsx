@@ -4,6 +4,7 @@ import { ModalsProvider } from '@mantine/modals';
 import { Menu } from 'lucide-react';
 import { Outlet, ScrollRestoration } from 'react-router';
 import { useCoop } from '../data/coop.tsx';
+import { ChecklistBanner } from '../features/first-run/checklist-banner.tsx';
 import { Navigation } from './navigation.tsx';
 import classes from './shell.module.css';
 
@@ -27,6 +28,7 @@ export function Shell() {
           <span className={classes.sign}>{name}</span>
         </header>
         <main id="page" tabIndex={-1} className={classes.main}>
+          <ChecklistBanner />
           <Outlet />
         </main>
       </div>

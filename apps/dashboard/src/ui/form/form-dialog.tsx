@@ -67,7 +67,7 @@ export function FormDialog({ form, title, action, onClose, danger, size, aside, 
 }
 
 /** Mantine returns the focus when a dialog closes, but not when it unmounts. */
-function useReturnedFocus() {
+export function useReturnedFocus() {
   const [opener] = useState(document.activeElement);
   useEffect(() => () => (opener as HTMLElement | null)?.focus({ preventScroll: true }), [opener]);
 }

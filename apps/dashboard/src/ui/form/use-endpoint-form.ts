@@ -16,6 +16,8 @@ interface Options<N extends Name, Values> extends WriteOptions<N> {
   toBody?: (values: Values) => BodyOf<AllEndpoints[N]>;
   /** Asked once the values are valid, before anything is sent. */
   confirm?: (values: Values) => Promise<boolean>;
+  /** Rewords the fields of a refusal, for instance after reading what someone else changed. */
+  explain?: (fields: FieldErrors) => Promise<FieldErrors>;
   onSaved?: (answer: Answer<N>) => unknown;
 }
 
@@ -71,8 +73,9 @@ export function useEndpointForm<N extends Name, Values extends object>(
       form.resetDirty(values);
       await options.onSaved?.(answer);
     } catch (error) {
-      if (isRefusal(error) && error.details.fields) showErrors(error.details.fields, element);
-      else setProblem(messageOf(error));
+      const fields = isRefusal(error) && error.details.fields;
+      if (!fields) return setProblem(messageOf(error));
+      showErrors((await options.explain?.(fields).catch(() => null)) ?? fields, element);
     }
   }
 

@@ -14,6 +14,8 @@ export interface Column<Row> {
   cell?: (row: Row) => ReactNode;
   /** In pixels. Columns without one share what is left. */
   width?: number;
+  /** For a column that shares: below this, the table scrolls sideways. */
+  minWidth?: number;
 }
 
 export const isNumeric = ({ kind }: Pick<Column<never>, 'kind'>) =>

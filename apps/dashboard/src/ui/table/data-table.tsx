@@ -22,6 +22,8 @@ interface Props<Row> {
   /** Search and filters. */
   toolbar?: ReactNode;
   empty?: ReactNode;
+  /** By default, what a page with one table has room for. */
+  maxHeight?: string;
   /** From `usePagedList`. The next page loads as the end comes near. */
   paging?: Paging<Row>;
 }
@@ -33,7 +35,10 @@ export function DataTable<Row extends object>(props: Props<Row>) {
   const { name, columns, rowKey, onOpen, toolbar, empty, paging } = props;
   const { rows, ...sorting } = useSortedRows(props.rows, columns);
   const { scroller, start, end, above, below, measure } = useVisibleRows(rows.length);
-  const minWidth = columns.reduce((sum, { width }) => sum + (width ?? NARROWEST_COLUMN), 0);
+  const minWidth = columns.reduce(
+    (sum, column) => sum + (column.width ?? column.minWidth ?? NARROWEST_COLUMN),
+    0,
+  );
 
   const loadMore = paging?.hasMore && end > rows.length - 10 ? paging.loadMore : undefined;
   useEffect(() => loadMore?.(), [loadMore]);
@@ -52,6 +57,7 @@ export function DataTable<Row extends object>(props: Props<Row>) {
       <section
         ref={scroller}
         className={classes.scroller}
+        style={{ maxHeight: props.maxHeight }}
         aria-label={`${name} table`}
         // biome-ignore lint/a11y/noNoninteractiveTabindex: the keyboard must be able to scroll it
         tabIndex={0}

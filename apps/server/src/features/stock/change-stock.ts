@@ -1,4 +1,4 @@
-import { MAX_STOCK } from '@food-basket/api';
+import { MAX_STOCK, Refusal } from '@food-basket/api';
 import type { StockChange } from '@food-basket/api/staff';
 import type { Context } from '../../context.ts';
 import { wrongField } from '../../refusals.ts';
@@ -18,6 +18,13 @@ export async function changeStock(
     );
   }
   const change = count === undefined ? (delta ?? 0) : count - product.stock;
+  if (product.stock + change < 0) {
+    const message = `Only ${product.stock} in stock`;
+    throw new Refusal('out_of_stock', message, {
+      product_ids: [product.id],
+      fields: { delta: message },
+    });
+  }
   if (product.stock + change > MAX_STOCK)
     throw wrongField('delta', `Stock cannot go above ${MAX_STOCK}`);
   await moveStock(context, [

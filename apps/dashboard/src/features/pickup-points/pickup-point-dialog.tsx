@@ -1,0 +1,104 @@
+import type { PickupPoint } from '@food-basket/api';
+import { Chip, Group, Input, NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
+import { changesFrom } from '../../data/changes.ts';
+import { WEEKDAYS } from '../../data/words.ts';
+import { FormDialog } from '../../ui/form/form-dialog.tsx';
+import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
+import { leadWords, shortWeekday, timeWords } from './schedule-words.ts';
+
+const BLANK = {
+  name: '',
+  address: '',
+  opening_hours: '',
+  weekdays: [1, 2, 3, 4, 5, 6, 7],
+  lead_days: 1,
+  cutoff_time: '24:00',
+};
+
+const LEADS = Array.from({ length: 15 }, (_, days) => ({
+  value: String(days),
+  label: leadWords(days),
+}));
+const HALF_HOURS = Array.from({ length: 48 }, (_, index) => {
+  const halves = index + 1;
+  return `${String(Math.floor(halves / 2)).padStart(2, '0')}:${halves % 2 ? '30' : '00'}`;
+});
+
+export function PickupPointDialog({
+  point,
+  onClose,
+}: {
+  point?: PickupPoint;
+  onClose: () => void;
+}) {
+  const initial: typeof BLANK = point ?? BLANK;
+  const form = useEndpointForm(point ? 'updatePickupPoint' : 'createPickupPoint', {
+    params: point && { id: point.id },
+    initial,
+    toBody: (values) => (point ? changesFrom(initial, values) : values),
+    done: ({ name }) => `${name} saved`,
+    onSaved: onClose,
+  });
+  const weekdays = form.getInputProps('weekdays');
+  const times = [...new Set([...HALF_HOURS, initial.cutoff_time])].sort();
+
+  return (
+    <FormDialog
+      form={form}
+      title={point?.name ?? 'New pickup point'}
+      action={point ? 'Save' : 'Add'}
+      size={600}
+      onClose={onClose}
+    >
+      <TextInput label="Name" data-autofocus {...form.getInputProps('name')} />
+      <TextInput label="Address" {...form.getInputProps('address')} />
+      <TextInput
+        label="Opening hours"
+        placeholder="Thursdays 16:00 to 20:00"
+        {...form.getInputProps('opening_hours')}
+      />
+      <Input.Wrapper
+        label="Trade orders can be collected on"
+        labelElement="div"
+        error={weekdays.error}
+      >
+        <Chip.Group
+          multiple
+          value={form.values.weekdays.map(String)}
+          onChange={(days) => weekdays.onChange(days.map(Number).sort())}
+        >
+          <Group gap={6} mb={4}>
+            {WEEKDAYS.map((name, index) => (
+              <Chip
+                key={name}
+                value={String(index + 1)}
+                variant="light"
+                size="md"
+                aria-label={name}
+              >
+                {shortWeekday(index + 1)}
+              </Chip>
+            ))}
+          </Group>
+        </Chip.Group>
+      </Input.Wrapper>
+      <SimpleGrid cols={2}>
+        <NativeSelect
+          label="Orders close"
+          data={LEADS}
+          value={form.values.lead_days}
+          onChange={(event) => form.setFieldValue('lead_days', Number(event.currentTarget.value))}
+        />
+        <NativeSelect
+          label="At"
+          data={times.map((value) => ({ value, label: timeWords(value) }))}
+          {...form.getInputProps('cutoff_time')}
+        />
+      </SimpleGrid>
+      <Text size="xs" c="dimmed">
+        Baskets follow their plan's weekday and cutoff. Orders that are already placed keep their
+        date.
+      </Text>
+    </FormDialog>
+  );
+}
