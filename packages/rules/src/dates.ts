@@ -30,3 +30,18 @@ export function isDate(text: string): boolean {
     /^2\d{3}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text
   );
 }
+
+/** The Monday of a date's week. */
+export function weekOf(date: string): string {
+  return addDays(date, 1 - weekdayOf(date));
+}
+
+export function addMonths(month: string, months: number): string {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return monthOf(first.toISOString());
+}
+
+export function lastDayOf(month: string): string {
+  return addDays(`${addMonths(month, 1)}-01`, -1);
+}

@@ -6,6 +6,7 @@ export * from './languages.ts';
 export * from './money.ts';
 export * from './pickup-dates.ts';
 export * from './placing.ts';
+export * from './plans.ts';
 export * from './quantities.ts';
 export * from './search.ts';
 export * from './stock-level.ts';

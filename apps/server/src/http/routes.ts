@@ -5,12 +5,14 @@ import { basketRoutes } from '../features/baskets/routes.ts';
 import { calendarRoutes } from '../features/calendar/routes.ts';
 import { calendarFeedRoutes } from '../features/calendar-feed/routes.ts';
 import { catalogRoutes } from '../features/catalog/routes.ts';
+import { closureRoutes } from '../features/closures/routes.ts';
 import { firstRunRoutes } from '../features/first-run/routes.ts';
 import { noticeRoutes } from '../features/notices/routes.ts';
 import { orderRoutes } from '../features/orders/routes.ts';
 import { peopleRoutes } from '../features/people/routes.ts';
 import { pickupPointRoutes } from '../features/pickup-points/routes.ts';
 import { pictureRoutes } from '../features/pictures/routes.ts';
+import { planRoutes } from '../features/plans/routes.ts';
 import { recipeRoutes } from '../features/recipes/routes.ts';
 import { settingsRoutes } from '../features/settings/routes.ts';
 import type { Handlers } from './handler.ts';
@@ -23,6 +25,8 @@ export const routes: Handlers<AllEndpoints> = {
   ...calendarFeedRoutes,
   ...calendarRoutes,
   ...catalogRoutes,
+  ...closureRoutes,
+  ...planRoutes,
   ...pickupPointRoutes,
   ...pictureRoutes,
   ...firstRunRoutes,

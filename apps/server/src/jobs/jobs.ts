@@ -3,6 +3,7 @@ import { forgetExpired } from '../features/accounts/forget-expired.ts';
 import { backUpDaily } from '../features/backups/daily-backup.ts';
 import { settleDueBaskets } from '../features/baskets/settle.ts';
 import { forgetUnusedPhotos } from '../features/pictures/photos.ts';
+import { generateAllBaskets } from '../features/plans/generate.ts';
 import type { Services } from '../services.ts';
 
 /**
@@ -18,6 +19,7 @@ export interface Job {
 /** They also run at start, in this order. */
 export const jobs: Job[] = [
   { name: 'basket statuses', everyMinutes: 60, run: settleDueBaskets },
+  { name: 'basket generation', everyMinutes: 60, run: generateAllBaskets },
   { name: 'expired records', everyMinutes: 60, run: (services) => write(services, forgetExpired) },
   {
     name: 'unused photos',

@@ -12,7 +12,7 @@ const DAY: Intl.DateTimeFormatOptions = {
 
 /**
  * Gives each language's `t` for a set of catalogs. Besides i18next's own formats (`list`), texts can
- * use `{{date, day}}` for a plain date, and `{{cents, money}}`, which needs `currency` among the options.
+ * use `{{date, day}}` for a plain date, `{{dates, days}}` for several, and `{{cents, money}}`, which needs `currency` among the options.
  */
 export function createTranslator(
   catalogs: Record<Language, ResourceLanguage>,
@@ -29,6 +29,11 @@ export function createTranslator(
   i18n.services.formatter?.addCached('day', (language) => {
     const format = new Intl.DateTimeFormat(LOCALES[language as Language], DAY);
     return (date: string) => format.format(new Date(date));
+  });
+  i18n.services.formatter?.addCached('days', (language) => {
+    const format = new Intl.DateTimeFormat(LOCALES[language as Language], DAY);
+    const list = new Intl.ListFormat(LOCALES[language as Language]);
+    return (dates: string[]) => list.format(dates.map((date) => format.format(new Date(date))));
   });
   i18n.services.formatter?.add('money', (cents: number, language, { currency }) =>
     new Intl.NumberFormat(LOCALES[language as Language], { style: 'currency', currency }).format(

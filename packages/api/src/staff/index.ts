@@ -3,12 +3,15 @@ import { staffBackupEndpoints } from './backups.ts';
 import { staffBasketEndpoints } from './baskets.ts';
 import { staffCatalogEndpoints } from './catalog.ts';
 import { staffCategoryEndpoints } from './categories.ts';
+import { closureEndpoints } from './closures.ts';
 import { firstRunEndpoints } from './first-run.ts';
 import { staffNoticeEndpoints } from './notices.ts';
 import { staffOrderEndpoints } from './orders.ts';
 import { staffPeopleEndpoints } from './people.ts';
 import { photoEndpoints } from './photos.ts';
 import { staffPickupPointEndpoints } from './pickup-points.ts';
+import { plannerEndpoints } from './planner.ts';
+import { planEndpoints } from './plans.ts';
 import { staffRecipeEndpoints } from './recipes.ts';
 import { staffSettingsEndpoints } from './settings.ts';
 
@@ -16,12 +19,15 @@ export * from './backups.ts';
 export * from './baskets.ts';
 export * from './catalog.ts';
 export * from './categories.ts';
+export * from './closures.ts';
 export * from './first-run.ts';
 export * from './notices.ts';
 export * from './orders.ts';
 export * from './people.ts';
 export * from './photos.ts';
 export * from './pickup-points.ts';
+export * from './planner.ts';
+export * from './plans.ts';
 export * from './recipes.ts';
 export * from './settings.ts';
 
@@ -30,6 +36,9 @@ export const allEndpoints = {
   ...appEndpoints,
   ...staffBackupEndpoints,
   ...staffBasketEndpoints,
+  ...closureEndpoints,
+  ...plannerEndpoints,
+  ...planEndpoints,
   ...staffCatalogEndpoints,
   ...staffRecipeEndpoints,
   ...photoEndpoints,

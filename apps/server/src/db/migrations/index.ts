@@ -1,6 +1,7 @@
 import type { Sql } from '../database.ts';
 import { up as core } from './001-core.ts';
 import { up as dashboard } from './002-dashboard.ts';
+import { up as plans } from './003-plans.ts';
 import { up as memberRoutines } from './007-member-routines.ts';
 import { up as requestCounts } from './010-request-counts.ts';
 
@@ -8,6 +9,7 @@ import { up as requestCounts } from './010-request-counts.ts';
 export const migrations: Record<string, (tx: Sql) => Promise<void>> = {
   '001-core': core,
   '002-dashboard': dashboard,
+  '003-plans': plans,
   '007-member-routines': memberRoutines,
   '010-request-counts': requestCounts,
 };

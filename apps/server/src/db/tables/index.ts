@@ -2,10 +2,12 @@ import type { CatalogTables } from './catalog.ts';
 import type { CoopTables } from './coop.ts';
 import type { MemberRoutineTables } from './member-routines.ts';
 import type { PeopleTables } from './people.ts';
+import type { PlanTables } from './plans.ts';
 import type { SalesTables } from './sales.ts';
 
 export type Tables = { migration: { name: string } } & CatalogTables &
   CoopTables &
+  PlanTables &
   MemberRoutineTables &
   PeopleTables &
   SalesTables;

@@ -6,6 +6,8 @@ export interface SalesTables {
   basket: {
     id: string;
     member_id: string;
+    /** Null for a one-off basket. */
+    plan_id: string | null;
     delivery_date: string;
     status: BasketStatus;
     cancel_cause: CancelCause | null;

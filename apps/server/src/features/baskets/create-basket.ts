@@ -6,6 +6,7 @@ import { newId } from '../../db/ids.ts';
 import { wrongField } from '../../refusals.ts';
 import { toInstant } from '../../time.ts';
 import { findProfile } from '../accounts/profiles.ts';
+import { requireOpenDay } from '../calendar/closed-days.ts';
 import { requireProducts } from '../catalog/products.ts';
 import { skipAwayBaskets } from './away.ts';
 import { getBasket } from './read-baskets.ts';
@@ -22,6 +23,7 @@ export async function createBasket(
   if (basket.edit_cutoff > toInstant(`${basket.delivery_date}T24:00`, settings.time_zone)) {
     throw wrongField('edit_cutoff', 'The cutoff cannot lie after the delivery day');
   }
+  await requireOpenDay(context, basket.delivery_date, member.pickup_point_id);
   await requireProducts(context, lines);
   await settleMembers(context, [member.id]);
 

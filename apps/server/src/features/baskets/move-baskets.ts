@@ -1,12 +1,14 @@
 import type { Context } from '../../context.ts';
 import { chunks } from '../../db/bulk.ts';
+import { followClosures } from './follow-closures.ts';
 
 /** A new pickup point reaches only the baskets that are before their cutoff. */
 export async function moveOpenBaskets(
-  { tx, now }: Context,
+  context: Context,
   memberIds: readonly string[],
   pickupPointId: string | null,
 ): Promise<void> {
+  const { tx, now } = context;
   for (const members of chunks(memberIds)) {
     await tx
       .updateTable('basket')
@@ -15,4 +17,5 @@ export async function moveOpenBaskets(
       .where('edit_cutoff', '>', now)
       .execute();
   }
+  await followClosures(context, memberIds);
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../context.ts';
 const NAME_OF_A_NEW_COOP = 'Food Basket';
 
 export async function getChecklist({ tx, settings }: Context): Promise<Checklist> {
-  const hasAny = async (table: 'pickup_point' | 'product' | 'basket' | 'profile') =>
+  const hasAny = async (table: 'pickup_point' | 'product' | 'plan' | 'profile') =>
     (await tx.selectFrom(table).select('id').limit(1).executeTakeFirst()) !== undefined;
   return {
     hidden: settings.checklist_hidden,
@@ -12,7 +12,7 @@ export async function getChecklist({ tx, settings }: Context): Promise<Checklist
       coop: settings.name !== NAME_OF_A_NEW_COOP,
       pickup_points: await hasAny('pickup_point'),
       products: await hasAny('product'),
-      plan: await hasAny('basket'),
+      plan: await hasAny('plan'),
       people: await hasAny('profile'),
     },
   };

@@ -1,6 +1,7 @@
 import type { PickupPointUse } from '@food-basket/api/staff';
 import type { Context } from '../../context.ts';
 import { wrongField } from '../../refusals.ts';
+import { followClosures } from '../baskets/follow-closures.ts';
 import { getPickupPoint, listPickupPoints } from '../calendar/pickup-points.ts';
 import { notify } from '../notices/send-notices.ts';
 
@@ -66,6 +67,10 @@ export async function deactivatePickupPoint(context: Context, id: string, moveTo
     .where('pickup_point_id', '=', id)
     .where('edit_cutoff', '>', context.now)
     .execute();
+  await followClosures(
+    context,
+    people.map((person) => person.id),
+  );
 
   const content = to
     ? ({ kind: 'pickup_point_moved', params: { from: from.name, to: to.name } } as const)

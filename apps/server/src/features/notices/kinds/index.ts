@@ -1,5 +1,6 @@
 import { orderNotices } from './orders.ts';
 import { pickupPointNotices } from './pickup-points.ts';
+import { planNotices } from './plans.ts';
 import { repeatNotices } from './repeats.ts';
 
 /** Stored notices name their kind, so a released kind keeps its name and its parameters. */
@@ -7,6 +8,7 @@ export const noticeKinds = {
   ...orderNotices,
   ...repeatNotices,
   ...pickupPointNotices,
+  ...planNotices,
 };
 
 type Kinds = typeof noticeKinds;

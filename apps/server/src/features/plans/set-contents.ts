@@ -1,0 +1,82 @@
+import { Refusal } from '@food-basket/api';
+import type { Contents } from '@food-basket/api/staff';
+import { addDays, weekOf } from '@food-basket/rules';
+import type { Context } from '../../context.ts';
+import { insertAll } from '../../db/bulk.ts';
+import { found } from '../../refusals.ts';
+import { requireProducts } from '../catalog/products.ts';
+import { fillBaskets } from './fill-baskets.ts';
+import { termsIn } from './schedule.ts';
+
+export async function setContents(context: Context, deliveries: readonly Contents[]) {
+  const told = new Set<string>();
+  let baskets = 0;
+  for (const { plan_id, date, lines, seen } of deliveries) {
+    const week = weekOf(date);
+    const open = await openBaskets(context, plan_id, week);
+    await requireProducts(context, lines);
+    const before = await context.tx
+      .deleteFrom('plan_line')
+      .where('week', '=', week)
+      .where('plan_id', '=', plan_id)
+      .returning(['product_id', 'default_qty'])
+      .execute();
+    if (seen && fingerprint(seen) !== fingerprint(before))
+      throw new Refusal(
+        'conflict',
+        'Someone else has just changed these contents. Check them, then save again.',
+      );
+
+    await insertAll(
+      context.tx,
+      'plan_line',
+      filled(lines).map((line) => ({ ...line, plan_id, week })),
+    );
+    for (const memberId of await fillBaskets(
+      context,
+      open.map((basket) => basket.id),
+      plan_id,
+      week,
+    ))
+      told.add(memberId);
+    baskets += open.filter((basket) => basket.status !== 'cancelled').length;
+  }
+  return { baskets, members_told: told.size };
+}
+
+/** Cancelled ones too, since staff may reinstate them. Refuses a delivery that cannot be planned. */
+async function openBaskets(context: Context, planId: string, week: string) {
+  const { tx, now } = context;
+  const plan = found(
+    await tx.selectFrom('plan').selectAll().where('id', '=', planId).executeTakeFirst(),
+    'plan',
+  );
+  const baskets = await tx
+    .selectFrom('basket')
+    .select(['id', 'status', 'edit_cutoff'])
+    .where('delivery_date', '>=', week)
+    .where('delivery_date', '<=', addDays(week, 6))
+    .where('plan_id', '=', planId)
+    .execute();
+  const planned = termsIn(context, plan, week);
+  const cutoffs = baskets.length > 0 ? baskets : planned ? [planned] : [];
+  if (cutoffs.length === 0)
+    throw new Refusal('invalid', `${plan.name} has no delivery in that week`);
+  if (cutoffs.every((each) => each.edit_cutoff <= now))
+    throw new Refusal(
+      'not_editable',
+      `That delivery of ${plan.name} is past its cutoff. Record a shortage to change it.`,
+    );
+  return baskets.filter((basket) => basket.edit_cutoff > now);
+}
+
+function filled(lines: Contents['lines']) {
+  return lines.filter((line) => line.default_qty > 0);
+}
+
+function fingerprint(lines: Contents['lines']): string {
+  return filled(lines)
+    .map((line) => `${line.product_id} ${line.default_qty}`)
+    .sort()
+    .join();
+}

@@ -1,0 +1,80 @@
+import { defineEndpoints } from '../endpoint.ts';
+import { picture, productLines, quantity } from '../fields.ts';
+import {
+  anyInteger,
+  anyText,
+  array,
+  date,
+  flag,
+  type Infer,
+  id,
+  listOf,
+  object,
+  optional,
+  pageQuery,
+  wallTime,
+} from '../schema.ts';
+
+export const MAX_PLANNER_DAYS = 370;
+
+const defaultLines = productLines(object({ product_id: id, default_qty: quantity }));
+
+const contents = object({
+  plan_id: id,
+  /** Any day of the delivery's week. */
+  date,
+  lines: defaultLines,
+  /** The contents that were edited. If they have changed since, the answer is `conflict`. */
+  seen: optional(defaultLines),
+});
+export type Contents = Infer<typeof contents>;
+
+const delivery = object({
+  plan_id: id,
+  plan_name: anyText,
+  date,
+  cutoff_local: wallTime,
+  /** Whether its contents can still change. */
+  is_open: flag,
+  /** Whether a closure shuts every pickup point on that day. */
+  is_closed_day: flag,
+  price_cents: anyInteger,
+  /** Uncancelled ones; or those expected, where they are not generated yet. */
+  baskets: anyInteger,
+  lines: array(
+    object({
+      product_id: id,
+      name: anyText,
+      unit: anyText,
+      picture,
+      price_cents: anyInteger,
+      default_qty: quantity,
+    }),
+  ),
+});
+export type Delivery = Infer<typeof delivery>;
+
+export const plannerEndpoints = defineEndpoints({
+  listDeliveries: {
+    method: 'GET',
+    path: '/staff/deliveries',
+    access: 'staff',
+    summary:
+      'Each plan’s deliveries, with their default contents, in the weeks that two dates span',
+    query: object({ ...pageQuery, from: date, to: date }),
+    answer: listOf(delivery),
+  },
+  setContents: {
+    method: 'POST',
+    path: '/staff/deliveries/contents',
+    access: 'staff',
+    summary:
+      'Set the default contents of deliveries before their cutoff; members keep their extras',
+    body: object({ deliveries: array(contents, (list) => list.min(1).max(100)) }),
+    answer: object({
+      baskets: anyInteger,
+      /** Members who lost extras, because a line would have passed 10. */
+      members_told: anyInteger,
+    }),
+  },
+});
