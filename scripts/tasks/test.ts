@@ -4,6 +4,7 @@ import { ensureChromium } from '../setup/chromium.ts';
 import { root, runTool, runWorkspace, step, TaskFailure } from '../setup/commands.ts';
 import { startPostgres } from '../setup/postgres.ts';
 import { ensureWebApps } from '../setup/web-apps.ts';
+import { tryPackage } from './try-package.ts';
 
 const parts: Record<string, (args: string[]) => Promise<void>> = {
   lint: () => runTool('biome', ['check', '--error-on-warnings']),
@@ -35,6 +36,8 @@ const parts: Record<string, (args: string[]) => Promise<void>> = {
       await cluster.remove();
     }
   },
+
+  package: tryPackage,
 
   async bundles() {
     await runWorkspace('apps/mobile', 'export:native');

@@ -1,5 +1,6 @@
 import { argon2, randomBytes, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import { wrongField } from '../../refusals.ts';
 
 interface Cost {
   memory: number;
@@ -22,8 +23,15 @@ function derive(password: string, nonce: Buffer, cost: Cost): Promise<Buffer> {
 
 const encode = (bytes: Buffer) => bytes.toString('base64').replace(/=+$/, '');
 
-/** Slow on purpose, so call it before a transaction rather than inside one. */
-export async function hashPassword(password: string): Promise<string> {
+/**
+ * Every new password passes through here, so here the ones that are guessed first are refused.
+ * Slow on purpose, so call it before a transaction rather than inside one.
+ */
+export async function hashPassword(password: string, field = 'password'): Promise<string> {
+  const { dictionary } = await import('@zxcvbn-ts/language-common');
+  if (dictionary['passwords-common'].includes(password.toLowerCase())) {
+    throw wrongField(field, 'This password is too common. A few unrelated words make a good one.');
+  }
   const salt = randomBytes(16);
   const hash = await derive(password, salt, COST);
   return `$argon2id$v=19$m=${COST.memory},t=${COST.passes},p=${COST.parallelism}$${encode(salt)}$${encode(hash)}`;
@@ -36,7 +44,7 @@ export async function verifyPassword(
   const [, memory, passes, parallelism, salt, hash] = STORED.exec(stored ?? '') ?? [];
   if (!salt || !hash) {
     // Takes as long as a real check, so that the delay does not tell which e-mails exist.
-    await hashPassword(password);
+    await derive(password, randomBytes(16), COST);
     return false;
   }
   const cost = { memory: Number(memory), passes: Number(passes), parallelism: Number(parallelism) };
