@@ -12,7 +12,7 @@ const emoji = `
   kiwi-fruit leafy-green lemon lime magnifying-glass-tilted-left mango melon olive onion package
   pancakes pea-pod peach peanuts pear pie pineapple pot-of-food potato poultry-leg receipt red-apple
   roasted-sweet-potato salt seedling shallow-pan-of-food sheaf-of-rice shortcake soap spaghetti
-  steaming-bowl strawberry sunflower tangerine teapot tomato tulip watermelon wine-glass
+  spiral-calendar steaming-bowl strawberry sunflower tangerine teapot tomato tulip watermelon wine-glass
 `;
 
 const inPackage = (path: string) => new URL(`../${path}`, import.meta.url);

@@ -98,6 +98,7 @@ export const pictureNames = [
   'shortcake',
   'soap',
   'spaghetti',
+  'spiral-calendar',
   'squash',
   'steaming-bowl',
   'strawberry',

@@ -1,4 +1,4 @@
-import { type BasketState, freeBasketsLost } from './basket-status.ts';
+import type { BasketState } from './basket-status.ts';
 import { daysBetween } from './dates.ts';
 
 export const MAX_AWAY_DAYS = 366;
@@ -22,9 +22,5 @@ export function awayEffect<B extends BasketState>(upcoming: readonly B[], range:
     cancelled,
     /** Too late to cancel. */
     kept: within.filter(({ status }) => status === 'editable' || status === 'delivered'),
-    noLongerFree: freeBasketsLost(
-      upcoming,
-      cancelled.map(({ delivery_date }) => delivery_date),
-    ),
   };
 }

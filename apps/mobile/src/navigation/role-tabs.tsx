@@ -1,3 +1,4 @@
+import '@/features/baskets/after-writes';
 import { Tabs } from 'expo-router/js-tabs';
 import Bell from 'lucide-react-native/icons/bell';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
@@ -6,10 +7,13 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
 import { useRead } from '@/data/use-read';
+import { useNoticeDelivery } from '@/features/notices/use-notice-delivery';
+import { useReminders } from '@/features/routines/use-reminders';
 import { type Tab, TabBar } from './tab-bar';
 import { useTexts } from './texts';
 
 function RoleTabs({ tabs }: { tabs: Tab[] }) {
+  useNoticeDelivery();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}>
       {tabs.map(({ name, label }) => (
@@ -22,6 +26,7 @@ function RoleTabs({ tabs }: { tabs: Tab[] }) {
 const useUnread = () => useRead('listNotices').data?.items.filter(({ read_at }) => !read_at).length;
 
 export function MemberTabs() {
+  useReminders();
   const t = useTexts();
   const tabs = [
     { name: 'baskets', label: t('baskets'), icon: ShoppingBasket },

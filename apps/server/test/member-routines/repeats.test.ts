@@ -136,7 +136,7 @@ test('stopping leaves this basket alone, and only an extra can repeat', async ({
   expect(await refusal(save(0, { added_qty: 0, repeat: true }))).toMatchObject({
     error: 'invalid',
   });
-  await member.call('stopRepeat', { params: { product_id: eggs.id } });
+  await member.call('stopRepeat', { params: { id: eggs.id } });
   coop.setClock('2026-09-29T20:00');
   expect(await extras()).toEqual([600, 0, 0, 0, 0]);
 });

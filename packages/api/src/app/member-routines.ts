@@ -73,9 +73,9 @@ export const memberRoutineEndpoints = defineEndpoints({
   },
   stopRepeat: {
     method: 'DELETE',
-    path: '/repeats/:product_id',
+    path: '/repeats/:id',
     access: 'member',
-    summary: 'Stop adding an extra; baskets that have it keep it',
+    summary: 'Stop adding the product with this id; baskets that have it keep it',
     answer: nothing,
   },
   listAwayPeriods: {

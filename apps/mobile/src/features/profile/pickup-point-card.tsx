@@ -7,6 +7,7 @@ import { Choices } from '@/ui/choices';
 import { Loading } from '@/ui/states';
 import { Heading, Text } from '@/ui/text';
 import { showSuccess } from '@/ui/toast';
+import { pickupPointOptions } from './pickup-point-options';
 import { useTexts } from './texts';
 import { useUpdateProfile } from './use-update-profile';
 
@@ -27,11 +28,7 @@ export function PickupPointCard({ points, profile }: Props) {
         label={t('pickupPoint')}
         value={profile.pickup_point_id}
         disabled={update.disabled}
-        options={(items ?? []).map(({ id, name, address, opening_hours }) => ({
-          value: id,
-          label: name,
-          detail: [address, opening_hours].filter(Boolean).join('\n'),
-        }))}
+        options={pickupPointOptions(items ?? [])}
         onChoose={(pickup_point_id) => update.send({ body: { pickup_point_id } })}
       />
       <Text variant="caption" color="muted">

@@ -2,6 +2,8 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useAuth } from '@/data/session';
 import { useRead } from '@/data/use-read';
 import { signOut } from '@/features/auth/auth';
+import { PermissionRow } from '@/features/notices/permission-row';
+import { RoutinesCard } from '@/features/routines/routines-card';
 import { useTexts as useTabTexts } from '@/navigation/texts';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -38,7 +40,9 @@ export function ProfileScreen() {
           </Row>
         </Card>
         <PickupPointCard points={points} profile={profile} />
+        {profile.role === 'member' && <RoutinesCard />}
         <Card>
+          <PermissionRow />
           <LanguageRow choice={profile.language} />
         </Card>
         <Button kind="danger" icon={LogOut} label={t('signOut')} onPress={signOut} />

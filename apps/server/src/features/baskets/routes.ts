@@ -40,7 +40,7 @@ export const basketRoutes = {
 
   listRepeats: async (context, { profile }) => wholeList(await listRepeats(context, profile.id)),
   async stopRepeat(context, { profile, params }) {
-    await stopRepeats(context, profile.id, [params.product_id]);
+    await stopRepeats(context, profile.id, [params.id]);
     return {};
   },
 

@@ -1,0 +1,1 @@
+export { BasketsScreen as default } from '@/features/baskets/baskets-screen';
