@@ -60,3 +60,24 @@ test('dates that are backwards, over or more than a year apart are refused', asy
     expect(await refusal(goAway(member, from, to))).toMatchObject({ error: 'invalid' });
   }
 });
+
+test('it covers baskets that the plan generates later, also after a missed run', async ({
+  coop,
+}) => {
+  const member = await coop.addMember();
+  const plan = await coop.staff.call('createPlan', {
+    body: { name: 'Weekly', price_cents: 2000, weekday: 4 },
+  });
+  await coop.staff.call('setMemberships', { body: { member_ids: [member.id], plan_id: plan.id } });
+  await goAway(member, '2027-03-25', '2027-04-01');
+  expect(await statuses(member)).not.toContain('cancelled');
+  coop.setClock('2027-03-24T09:00');
+  await coop.runJobs();
+  const { items } = await member.call('listBaskets');
+  expect(items.filter(({ delivery_date }) => delivery_date >= '2027-04').slice(0, 2)).toMatchObject(
+    [
+      { delivery_date: '2027-04-01', status: 'cancelled', cancel_cause: 'away' },
+      { delivery_date: '2027-04-08', status: 'editable' },
+    ],
+  );
+});

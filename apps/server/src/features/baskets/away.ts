@@ -66,27 +66,29 @@ export async function deleteAwayPeriod(
   found(deleted, 'time away');
 }
 
-/** Cancels those of some just-inserted baskets whose member will be away. Call it before settling. */
+/**
+ * Of baskets that have just appeared on a date, cancels those whose member will be away, and gives
+ * their ids. Call it before settling, which could make one of them editable.
+ */
 export async function skipAwayBaskets(
-  { tx, now }: Context,
-  newBasketIds: readonly string[],
-): Promise<void> {
-  for (const ids of chunks(newBasketIds)) {
-    await tx
-      .updateTable('basket')
-      .set({ status: 'cancelled', cancel_cause: 'away' })
-      .where('id', 'in', ids)
+  context: Context,
+  basketIds: readonly string[],
+): Promise<Set<string>> {
+  const skipped = [];
+  for (const ids of chunks(basketIds)) {
+    const away = await context.tx
+      .selectFrom('basket')
+      .innerJoin('away_period', 'away_period.member_id', 'basket.member_id')
+      .select(['basket.id', 'basket.member_id'])
+      .distinct()
+      .where('basket.id', 'in', ids)
       .where('status', '=', 'cancellable')
-      .where('edit_cutoff', '>', now)
-      .where(({ exists, selectFrom }) =>
-        exists(
-          selectFrom('away_period')
-            .select('away_period.id')
-            .whereRef('away_period.member_id', '=', 'basket.member_id')
-            .whereRef('from_date', '<=', 'basket.delivery_date')
-            .whereRef('to_date', '>=', 'basket.delivery_date'),
-        ),
-      )
+      .where('edit_cutoff', '>', context.now)
+      .whereRef('from_date', '<=', 'delivery_date')
+      .whereRef('to_date', '>=', 'delivery_date')
       .execute();
+    skipped.push(...away);
   }
+  await cancelBaskets(context, skipped, 'away');
+  return new Set(skipped.map(({ id }) => id));
 }

@@ -2,7 +2,7 @@ import type { Context } from '../../context.ts';
 import { chunks } from '../../db/bulk.ts';
 import { readClosedDays } from '../calendar/closed-days.ts';
 import { notify } from '../notices/send-notices.ts';
-import { admitBaskets } from './admit-baskets.ts';
+import { skipAwayBaskets } from './away.ts';
 import { cancelBaskets } from './cancel-baskets.ts';
 import { settleMembers } from './settle.ts';
 
@@ -48,11 +48,19 @@ export async function followClosures(
         .where('id', 'in', ids)
         .execute();
     }
-    await admitBaskets(
+    const away = await skipAwayBaskets(
+      context,
+      reopened.map((basket) => basket.id),
+    );
+    await settleMembers(
       context,
       reopened.map((basket) => basket.member_id),
     );
-    await tellClosure(context, 'baskets_reopened', reopened);
+    await tellClosure(
+      context,
+      'baskets_reopened',
+      reopened.filter((basket) => !away.has(basket.id)),
+    );
   }
 }
 

@@ -2,6 +2,7 @@ import { type BasketDetail, type PickupPoint, Refusal } from '@food-basket/api';
 import { isOpen, weekdayOf } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { findProfile } from '../accounts/profiles.ts';
+import { readClosedDays } from '../calendar/closed-days.ts';
 import { activePickupPoint, listPickupPoints } from '../calendar/pickup-points.ts';
 import { type BasketRow, findBasket, getBasket } from './read-baskets.ts';
 import { settleMembers } from './settle.ts';
@@ -9,16 +10,11 @@ import { settleMembers } from './settle.ts';
 /** The points that are open on a basket's day. The member's own gets their basket on any weekday. */
 export async function pickupPointsFor(context: Context, basket: BasketRow): Promise<PickupPoint[]> {
   const member = await findProfile(context, basket.member_id, 'member');
-  const closures = await context.tx
-    .selectFrom('closure')
-    .select('pickup_point_id')
-    .where('from_date', '<=', basket.delivery_date)
-    .where('to_date', '>=', basket.delivery_date)
-    .execute();
+  const isShut = await readClosedDays(context);
   return (await listPickupPoints(context, { active: true })).filter(
     ({ id, weekdays }) =>
       (id === member?.pickup_point_id || weekdays.includes(weekdayOf(basket.delivery_date))) &&
-      !closures.some((closure) => (closure.pickup_point_id ?? id) === id),
+      !isShut(basket.delivery_date, id),
   );
 }
 

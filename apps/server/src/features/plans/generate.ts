@@ -4,7 +4,7 @@ import { type Context, read, write } from '../../context.ts';
 import { chunks, insertAll } from '../../db/bulk.ts';
 import { newId } from '../../db/ids.ts';
 import type { Services } from '../../services.ts';
-import { admitBaskets } from '../baskets/admit-baskets.ts';
+import { skipAwayBaskets } from '../baskets/away.ts';
 import { cancelBaskets } from '../baskets/cancel-baskets.ts';
 import { followClosures } from '../baskets/follow-closures.ts';
 import { settleMembers } from '../baskets/settle.ts';
@@ -40,9 +40,13 @@ export async function generateBaskets(
     await settleMembers(context, reordered);
     await withdraw(context, unwanted);
     await update(context, outdated);
-    await add(context, missing);
+    const addedIds = await add(context, missing);
+    const redated = outdated.filter(
+      ({ basket, terms }) => basket.delivery_date !== terms.delivery_date,
+    );
+    await skipAwayBaskets(context, [...addedIds, ...redated.map(({ basket }) => basket.id)]);
     await followClosures(context, [...new Set(moved.map((basket) => basket.member_id))]);
-    await admitBaskets(context, reordered);
+    await settleMembers(context, reordered);
   }
 }
 
@@ -75,6 +79,7 @@ async function add(context: Context, missing: Differences['missing']) {
   await insertAll(context.tx, 'basket', baskets);
   for (const { terms, ids } of byTerms(baskets.map((basket) => ({ basket, terms: basket }))))
     await fillBaskets(context, ids, terms.plan_id, weekOf(terms.delivery_date));
+  return baskets.map((basket) => basket.id);
 }
 
 async function update(context: Context, outdated: Differences['outdated']) {
