@@ -8,6 +8,7 @@ const tasks: Record<string, () => Promise<Task>> = {
   bench: () => import('./bench.ts'),
   build: () => import('./build.ts'),
   cli: () => import('./cli.ts'),
+  'keep-format': () => import('./keep-format.ts'),
   phone: () => import('./phone.ts'),
   test: () => import('./test.ts'),
 };
