@@ -3,8 +3,12 @@ import { useProfile } from '@/data/session';
 
 const homes = { member: '/baskets', trade: '/pos' } as const;
 
-/** Leads to the first tab of the person's role. */
-export function Home() {
+/** The first tab of the person's role. */
+export function useHome() {
   const profile = useProfile();
-  return <Redirect href={profile ? homes[profile.role] : '/sign-in'} />;
+  return profile ? homes[profile.role] : '/sign-in';
+}
+
+export function Home() {
+  return <Redirect href={useHome()} />;
 }

@@ -14,6 +14,7 @@ import { Failed } from '@/ui/states';
 import { t } from '@/ui/texts';
 import { fonts, useColors } from '@/ui/theme';
 import { dismissToasts, ToastHost } from '@/ui/toast';
+import { useHome } from './home';
 import { stackOptions } from './plain-stack';
 
 // Nothing of one person's stays on the screen for the next.
@@ -25,6 +26,7 @@ onAuthStateChange(() => {
 export function RootLayout() {
   const colors = useColors();
   const profile = useProfile();
+  const home = useHome();
   const [fontsLoaded, fontError] = useFonts(fonts);
   const coopCurrency = useRead('getCoop').data?.currency;
   useConnection();
@@ -42,13 +44,13 @@ export function RootLayout() {
         <StatusBar style="auto" />
         <Stack screenOptions={stackOptions}>
           <Stack.Screen name="index" />
-          <Stack.Protected guard={!profile} redirectTo="index">
+          <Stack.Protected guard={!profile} redirectTo={home}>
             <Stack.Screen name="(signed-out)" />
           </Stack.Protected>
-          <Stack.Protected guard={profile?.role === 'member'} redirectTo="index">
+          <Stack.Protected guard={profile?.role === 'member'} redirectTo={home}>
             <Stack.Screen name="(member)" />
           </Stack.Protected>
-          <Stack.Protected guard={profile?.role === 'trade'} redirectTo="index">
+          <Stack.Protected guard={profile?.role === 'trade'} redirectTo={home}>
             <Stack.Screen name="(trade)" />
           </Stack.Protected>
         </Stack>
