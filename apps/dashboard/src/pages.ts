@@ -1,7 +1,9 @@
 import * as icons from 'lucide-react';
 import { linked, type PageEntry, unlinked } from './shell/page-entry.ts';
 
-const week: PageEntry[] = [];
+const week: PageEntry[] = [
+  linked('/planner', 'Planner', icons.CalendarDays, () => import('./features/planner/page.tsx')),
+];
 
 const stall: PageEntry[] = [
   linked('/products', 'Products', icons.Carrot, () => import('./features/products/page.tsx')),
@@ -12,6 +14,8 @@ const stall: PageEntry[] = [
 const people: PageEntry[] = [];
 
 const setUp: PageEntry[] = [
+  linked('/plans', 'Basket plans', icons.ShoppingBasket, () => import('./features/plans/page.tsx')),
+  linked('/closures', 'Closures', icons.CalendarOff, () => import('./features/closures/page.tsx')),
   linked(
     '/pickup-points',
     'Pickup points',

@@ -43,3 +43,16 @@ export function planOn(periods: readonly MembershipPeriod[], date: string): stri
   }
   return current && date <= (current.end_date ?? date) ? current.plan_id : undefined;
 }
+
+type DefaultLines = readonly { product_id: string; default_qty: number }[];
+
+/** Whether two baskets include the same, whatever the order of their lines. */
+export function isSameContents(a: DefaultLines, b: DefaultLines): boolean {
+  const spell = (lines: DefaultLines) =>
+    lines
+      .filter((line) => line.default_qty > 0)
+      .map((line) => `${line.product_id} ${line.default_qty}`)
+      .sort()
+      .join();
+  return spell(a) === spell(b);
+}

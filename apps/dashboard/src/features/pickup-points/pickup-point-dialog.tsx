@@ -1,10 +1,11 @@
 import type { PickupPoint } from '@food-basket/api';
-import { Chip, Group, Input, NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
+import { Chip, Group, Input, Text, TextInput } from '@mantine/core';
 import { changesFrom } from '../../data/changes.ts';
 import { WEEKDAYS } from '../../data/words.ts';
 import { FormDialog } from '../../ui/form/form-dialog.tsx';
 import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
-import { leadWords, shortWeekday, timeWords } from './schedule-words.ts';
+import { CutoffFields } from './cutoff-fields.tsx';
+import { shortWeekday } from './schedule-words.ts';
 
 const BLANK = {
   name: '',
@@ -14,15 +15,6 @@ const BLANK = {
   lead_days: 1,
   cutoff_time: '24:00',
 };
-
-const LEADS = Array.from({ length: 15 }, (_, days) => ({
-  value: String(days),
-  label: leadWords(days),
-}));
-const HALF_HOURS = Array.from({ length: 48 }, (_, index) => {
-  const halves = index + 1;
-  return `${String(Math.floor(halves / 2)).padStart(2, '0')}:${halves % 2 ? '30' : '00'}`;
-});
 
 export function PickupPointDialog({
   point,
@@ -40,7 +32,6 @@ export function PickupPointDialog({
     onSaved: onClose,
   });
   const weekdays = form.getInputProps('weekdays');
-  const times = [...new Set([...HALF_HOURS, initial.cutoff_time])].sort();
 
   return (
     <FormDialog
@@ -82,19 +73,12 @@ export function PickupPointDialog({
           </Group>
         </Chip.Group>
       </Input.Wrapper>
-      <SimpleGrid cols={2}>
-        <NativeSelect
-          label="Orders close"
-          data={LEADS}
-          value={form.values.lead_days}
-          onChange={(event) => form.setFieldValue('lead_days', Number(event.currentTarget.value))}
-        />
-        <NativeSelect
-          label="At"
-          data={times.map((value) => ({ value, label: timeWords(value) }))}
-          {...form.getInputProps('cutoff_time')}
-        />
-      </SimpleGrid>
+      <CutoffFields
+        label="Orders close"
+        maxDays={14}
+        value={form.values}
+        onChange={form.setValues}
+      />
       <Text size="xs" c="dimmed">
         Baskets follow their plan's weekday and cutoff. Orders that are already placed keep their
         date.

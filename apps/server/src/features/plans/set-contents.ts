@@ -1,6 +1,6 @@
 import { Refusal } from '@food-basket/api';
 import type { Contents } from '@food-basket/api/staff';
-import { addDays, weekOf } from '@food-basket/rules';
+import { addDays, isSameContents, weekOf } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { insertAll } from '../../db/bulk.ts';
 import { found } from '../../refusals.ts';
@@ -21,7 +21,7 @@ export async function setContents(context: Context, deliveries: readonly Content
       .where('plan_id', '=', plan_id)
       .returning(['product_id', 'default_qty'])
       .execute();
-    if (seen && fingerprint(seen) !== fingerprint(before))
+    if (seen && !isSameContents(seen, before))
       throw new Refusal(
         'conflict',
         'Someone else has just changed these contents. Check them, then save again.',
@@ -30,7 +30,7 @@ export async function setContents(context: Context, deliveries: readonly Content
     await insertAll(
       context.tx,
       'plan_line',
-      filled(lines).map((line) => ({ ...line, plan_id, week })),
+      lines.filter((line) => line.default_qty > 0).map((line) => ({ ...line, plan_id, week })),
     );
     for (const memberId of await fillBaskets(
       context,
@@ -68,15 +68,4 @@ async function openBaskets(context: Context, planId: string, week: string) {
       `That delivery of ${plan.name} is past its cutoff. Record a shortage to change it.`,
     );
   return baskets.filter((basket) => basket.edit_cutoff > now);
-}
-
-function filled(lines: Contents['lines']) {
-  return lines.filter((line) => line.default_qty > 0);
-}
-
-function fingerprint(lines: Contents['lines']): string {
-  return filled(lines)
-    .map((line) => `${line.product_id} ${line.default_qty}`)
-    .sort()
-    .join();
 }

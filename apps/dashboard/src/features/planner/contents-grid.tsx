@@ -1,0 +1,158 @@
+import type { Delivery } from '@food-basket/api/staff';
+import { MAX_UNITS } from '@food-basket/rules';
+import { NumberInput, Table, Text } from '@mantine/core';
+import { X } from 'lucide-react';
+import { useFormat } from '../../data/coop.tsx';
+import { count } from '../../data/words.ts';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { Pictured } from '../../ui/pictured.tsx';
+import classes from './planner.module.css';
+import { type Drafts, type Line, withLine } from './use-drafts.ts';
+
+interface Props {
+  deliveries: Delivery[];
+  products: Line[];
+  drafts: Drafts;
+}
+
+/** A row for each product and a column for each plan. */
+export function ContentsGrid({ deliveries, products, drafts }: Props) {
+  const format = useFormat();
+  const open = deliveries.filter((delivery) => delivery.is_open);
+  const qtyOf = (delivery: Delivery, { product_id }: Line) =>
+    drafts.linesOf(delivery).find((line) => line.product_id === product_id)?.default_qty ?? 0;
+  const worthOf = (delivery: Delivery) =>
+    drafts.linesOf(delivery).reduce((sum, line) => sum + line.default_qty * line.price_cents, 0);
+
+  function remove({ product_id }: Line) {
+    for (const delivery of open)
+      drafts.setLines(
+        delivery,
+        drafts.linesOf(delivery).filter((line) => line.product_id !== product_id),
+      );
+  }
+
+  function againstPrice(delivery: Delivery) {
+    const over = worthOf(delivery) - delivery.price_cents;
+    if (over === 0) return 'The same';
+    return (
+      <Text inherit c={over < 0 ? 'carrot' : 'leaf'} fw={600}>
+        {format.money(Math.abs(over))} {over < 0 ? 'under' : 'over'}
+      </Text>
+    );
+  }
+
+  const totals = {
+    'Value of the contents': (delivery: Delivery) => format.money(worthOf(delivery)),
+    'Basket price': (delivery: Delivery) => format.money(delivery.price_cents),
+    'Value against price': againstPrice,
+  };
+
+  return (
+    <Table.ScrollContainer minWidth={420 + 110 * deliveries.length} type="native">
+      <Table className={classes.grid} aria-label="Contents" verticalSpacing={6}>
+        <Table.Thead>
+          <Table.Tr>
+            <Table.Th>Product</Table.Th>
+            {deliveries.map(({ plan_id, plan_name, baskets }) => (
+              <Table.Th key={plan_id}>
+                {plan_name}
+                <Text size="xs" c="dimmed">
+                  {count(baskets, 'basket')}
+                </Text>
+              </Table.Th>
+            ))}
+            <Table.Th>
+              Needed
+              <Text size="xs" c="dimmed">
+                without extras
+              </Text>
+            </Table.Th>
+            <Table.Td w={48} />
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {products.map((product) => (
+            <Table.Tr key={product.product_id}>
+              <Table.Th scope="row">
+                <Pictured picture={product.picture}>
+                  <span>
+                    <Text component="span" fw={600} display="block">
+                      {product.name}
+                    </Text>
+                    <Text component="span" size="xs" c="dimmed">
+                      {format.money(product.price_cents)} · {product.unit}
+                    </Text>
+                  </span>
+                </Pictured>
+              </Table.Th>
+              {deliveries.map((delivery) => (
+                <Table.Td key={delivery.plan_id}>
+                  {delivery.is_open ? (
+                    <NumberInput
+                      aria-label={`${product.name} in ${delivery.plan_name}`}
+                      w={76}
+                      ml="auto"
+                      min={0}
+                      max={MAX_UNITS}
+                      clampBehavior="strict"
+                      allowDecimal={false}
+                      allowNegative={false}
+                      placeholder="0"
+                      value={qtyOf(delivery, product) || ''}
+                      onFocus={(event) => event.currentTarget.select()}
+                      onChange={(qty) =>
+                        drafts.setLines(
+                          delivery,
+                          withLine(drafts.linesOf(delivery), {
+                            ...product,
+                            default_qty: Number(qty),
+                          }),
+                        )
+                      }
+                    />
+                  ) : (
+                    qtyOf(delivery, product) || '–'
+                  )}
+                </Table.Td>
+              ))}
+              <Table.Td>
+                <b>
+                  {format.number(
+                    deliveries.reduce(
+                      (sum, delivery) => sum + delivery.baskets * qtyOf(delivery, product),
+                      0,
+                    ),
+                  )}
+                </b>{' '}
+                <Text span inherit c="dimmed">
+                  × {product.unit}
+                </Text>
+              </Table.Td>
+              <Table.Td>
+                {open.length > 0 && (
+                  <IconButton
+                    icon={X}
+                    label={`Remove ${product.name}`}
+                    onClick={() => remove(product)}
+                  />
+                )}
+              </Table.Td>
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+        <Table.Tfoot>
+          {Object.entries(totals).map(([label, total]) => (
+            <Table.Tr key={label}>
+              <Table.Th scope="row">{label}</Table.Th>
+              {deliveries.map((delivery) => (
+                <Table.Td key={delivery.plan_id}>{total(delivery)}</Table.Td>
+              ))}
+              <Table.Td colSpan={2} />
+            </Table.Tr>
+          ))}
+        </Table.Tfoot>
+      </Table>
+    </Table.ScrollContainer>
+  );
+}
