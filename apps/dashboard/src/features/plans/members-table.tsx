@@ -43,7 +43,7 @@ export function MembersTable({ members, plans }: { members: PlanMember[]; plans:
         maxHeight="max(22rem, 100dvh - 28rem)"
         toolbar={
           <>
-            <SearchInput label="Search members" value={search} onChange={setSearch} />
+            <SearchInput label="Search members" onSearch={setSearch} />
             <NativeSelect
               aria-label="Show"
               value={show}
