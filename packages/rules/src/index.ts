@@ -9,4 +9,5 @@ export * from './placing.ts';
 export * from './plans.ts';
 export * from './quantities.ts';
 export * from './search.ts';
+export * from './standing-dates.ts';
 export * from './stock-level.ts';

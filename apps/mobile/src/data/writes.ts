@@ -6,7 +6,7 @@ import {
   type RequestOf,
 } from '@food-basket/api';
 import { create } from 'zustand';
-import { showError, showSuccess } from '@/ui/toast';
+import { dismissToasts, showError, showSuccess } from '@/ui/toast';
 import { type ReadName, refreshAll } from './cache';
 import { call, callByName, Discarded, isRefusal } from './call';
 import { describeError } from './errors';
@@ -29,8 +29,8 @@ export interface PendingWrite {
 
 export interface Handlers<Answer = unknown> {
   onDone?: (answer: Answer) => void;
-  /** Returns true when it has told the person itself, so that no toast is needed. */
-  onRefused?: (refusal: Refusal) => boolean | undefined;
+  /** Returns better words for the toast, or true when it has told the person itself. */
+  onRefused?: (refusal: Refusal) => string | boolean | undefined;
 }
 
 export const pendingWrites = storedState<PendingWrite[]>('pending-writes', []);
@@ -74,17 +74,20 @@ function refuse(write: PendingWrite, refusal: Refusal) {
   const handlers = handlersByKey.get(write.key);
   forget(write);
   refreshAll();
-  if (handlers?.onRefused?.(refusal)) return;
+  const words = handlers?.onRefused?.(refusal);
+  if (words === true) return;
   // With this conflict an earlier attempt went through, so there is nothing to retry.
   const retry = isRefusal(refusal, 'idempotency_conflict')
     ? undefined
     : () => send(write, handlers);
-  showError(describeError(refusal), retry);
+  showError(words || describeError(refusal), retry);
 }
 
 /** Sends once. A write is only ever sent again because the person asks. */
 export async function send(write: PendingWrite, handlers?: Handlers) {
   if (useSendingKeys.getState().includes(write.key)) return;
+  // The Retry of an earlier refusal must not outlive this attempt, or both could go through.
+  dismissToasts();
   if (handlers) handlersByKey.set(write.key, handlers);
   remember({ ...write, missed: false });
   useSendingKeys.setState((keys) => [...keys, write.key], true);

@@ -25,6 +25,8 @@ export function createFormats(locale: string, currency: string) {
   const clock = { hour: 'numeric', minute: '2-digit' } as const;
   return {
     money: (cents: number) => money.format(cents / 100),
+    /** €2.40 / kg */
+    pricePer: (cents: number, unit: string) => money.format(cents / 100) + (unit && ` / ${unit}`),
     /** Thursday 1 October */
     day: calendar(locale, { weekday: 'long', day: 'numeric', month: 'long' }),
     /** Thu 1 Oct */

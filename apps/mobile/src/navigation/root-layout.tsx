@@ -15,6 +15,9 @@ import { t } from '@/ui/texts';
 import { fonts, useColors } from '@/ui/theme';
 import { dismissToasts, ToastHost } from '@/ui/toast';
 import { useHome } from './home';
+// Loaded at launch: a write from before a restart may be confirmed before its screen opens.
+import '@/features/orders/consequences';
+import '@/features/profile/use-update-profile';
 import { stackOptions } from './plain-stack';
 
 // Nothing of one person's stays on the screen for the next.

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { RefreshControl } from './refresh-control';
 import { space, useColors } from './theme';
@@ -23,12 +23,22 @@ const padding = { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBott
 const Gap = () => <View style={{ height: space.md }} />;
 
 type ListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> &
-  Refreshable & { ref?: Ref<FlashListRef<Item>> };
+  Refreshable & {
+    /** The list returns to its top when this changes, as it should for a new search. */
+    topWhen?: string;
+    ref?: Ref<FlashListRef<Item> | null>;
+  };
 
 /** A screen's rows. Only those in view exist, and pulling down refreshes. */
-export function List<Item>({ onRefresh, ...rest }: ListProps<Item>) {
+export function List<Item>({ onRefresh, topWhen, ref, ...rest }: ListProps<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => list.current);
+  useEffect(() => {
+    if (topWhen !== undefined) list.current?.scrollToTop({ animated: false });
+  }, [topWhen]);
   return (
     <FlashList
+      ref={list}
       contentContainerStyle={padding}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"

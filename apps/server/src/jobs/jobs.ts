@@ -4,6 +4,7 @@ import { backUpDaily } from '../features/backups/daily-backup.ts';
 import { settleDueBaskets } from '../features/baskets/settle.ts';
 import { forgetUnusedPhotos } from '../features/pictures/photos.ts';
 import { generateAllBaskets } from '../features/plans/generate.ts';
+import { placeStandingOrders } from '../features/standing-orders/place-due.ts';
 import type { Services } from '../services.ts';
 
 /**
@@ -20,6 +21,7 @@ export interface Job {
 export const jobs: Job[] = [
   { name: 'basket statuses', everyMinutes: 60, run: settleDueBaskets },
   { name: 'basket generation', everyMinutes: 60, run: generateAllBaskets },
+  { name: 'standing orders', everyMinutes: 1, run: placeStandingOrders },
   { name: 'expired records', everyMinutes: 60, run: (services) => write(services, forgetExpired) },
   {
     name: 'unused photos',

@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts.ts';
 import { basketEndpoints } from './baskets.ts';
 import { calendarEndpoints } from './calendar.ts';
 import { catalogEndpoints } from './catalog.ts';
+import { chefRoutineEndpoints } from './chef-routines.ts';
 import { memberRoutineEndpoints } from './member-routines.ts';
 import { noticeEndpoints } from './notices.ts';
 import { orderEndpoints } from './orders.ts';
@@ -11,6 +12,7 @@ export * from './accounts.ts';
 export * from './baskets.ts';
 export * from './calendar.ts';
 export * from './catalog.ts';
+export * from './chef-routines.ts';
 export * from './member-routines.ts';
 export * from './notices.ts';
 export * from './orders.ts';
@@ -22,6 +24,7 @@ export const appEndpoints = {
   ...basketEndpoints,
   ...calendarEndpoints,
   ...catalogEndpoints,
+  ...chefRoutineEndpoints,
   ...memberRoutineEndpoints,
   ...noticeEndpoints,
   ...orderEndpoints,

@@ -3,6 +3,7 @@ import { up as core } from './001-core.ts';
 import { up as dashboard } from './002-dashboard.ts';
 import { up as plans } from './003-plans.ts';
 import { up as memberRoutines } from './007-member-routines.ts';
+import { up as standingOrders } from './008-standing-orders.ts';
 import { up as requestCounts } from './010-request-counts.ts';
 
 /** In the order in which they run. A released one is never edited. */
@@ -11,5 +12,6 @@ export const migrations: Record<string, (tx: Sql) => Promise<void>> = {
   '002-dashboard': dashboard,
   '003-plans': plans,
   '007-member-routines': memberRoutines,
+  '008-standing-orders': standingOrders,
   '010-request-counts': requestCounts,
 };

@@ -4,10 +4,12 @@ import type { MemberRoutineTables } from './member-routines.ts';
 import type { PeopleTables } from './people.ts';
 import type { PlanTables } from './plans.ts';
 import type { SalesTables } from './sales.ts';
+import type { StandingOrderTables } from './standing-orders.ts';
 
 export type Tables = { migration: { name: string } } & CatalogTables &
   CoopTables &
   PlanTables &
   MemberRoutineTables &
   PeopleTables &
-  SalesTables;
+  SalesTables &
+  StandingOrderTables;

@@ -24,7 +24,13 @@ export function wordNotice(
 ): { title: string; body: string } {
   if (!kind) return { title: title ?? '', body: body ?? '' };
   const t = translatorFor(language);
-  const replace: { count?: number } = JSON.parse(params ?? '{}');
+  const replace: { count?: number; details?: { text: string }[] } = JSON.parse(params ?? '{}');
   const options = { replace, count: replace.count, currency };
-  return { title: t(`${kind}.title`, options), body: t(`${kind}.body`, options) };
+  const details = (replace.details ?? []).map((detail) =>
+    t(`${kind}.details.${detail.text}`, { replace: detail, currency }),
+  );
+  return {
+    title: t(`${kind}.title`, options),
+    body: [t(`${kind}.body`, options), ...details].join('\n'),
+  };
 }

@@ -28,10 +28,14 @@ export async function takeShelf(
   const rows = ids.length > 0 ? await selectProducts(tx, { ids }) : [];
   const products = new Map(rows.map((product) => [product.id, product]));
 
+  function isOnSale(id: string): boolean {
+    const product = products.get(id);
+    return Boolean(product?.active && product[SOLD_TO[role]]);
+  }
+
   /** To a buyer, a product that is unknown, archived or not sold to them has no stock. */
   function stockOf(id: string): number {
-    const product = products.get(id);
-    return product?.active && product[SOLD_TO[role]] ? product.stock : 0;
+    return isOnSale(id) ? product(id).stock : 0;
   }
 
   function product(id: string) {
@@ -42,6 +46,7 @@ export async function takeShelf(
 
   return {
     product,
+    isOnSale,
     stockOf,
 
     requireStock(wanted: readonly { product_id: string; qty: number }[]): void {

@@ -2,10 +2,12 @@ import { orderNotices } from './orders.ts';
 import { pickupPointNotices } from './pickup-points.ts';
 import { planNotices } from './plans.ts';
 import { repeatNotices } from './repeats.ts';
+import { standingOrderNotices } from './standing-orders.ts';
 
 /** Stored notices name their kind, so a released kind keeps its name and its parameters. */
 export const noticeKinds = {
   ...orderNotices,
+  ...standingOrderNotices,
   ...repeatNotices,
   ...pickupPointNotices,
   ...planNotices,

@@ -1,0 +1,79 @@
+import type { OrderDetail } from '@food-basket/api';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useFormats } from '@/data/use-formats';
+import { useRead } from '@/data/use-read';
+import { useCatalog } from '@/features/pos/use-catalog';
+import { Callout } from '@/ui/callout';
+import { Card } from '@/ui/card';
+import { Scroll } from '@/ui/list';
+import { MenuRow } from '@/ui/menu-row';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { Heading } from '@/ui/text';
+import { DuplicateButton } from './duplicate-button';
+import { FixedLine, LinesCard } from './lines-card';
+import { OrderBadge } from './order-badge';
+import { ProgressSteps } from './progress-steps';
+import { useTexts } from './texts';
+
+export function OrderScreen() {
+  const t = useTexts();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const read = useRead('getOrder', { params: { id } });
+  const catalog = useCatalog().data;
+  // A copy kept from when the order was still saved says nothing about the placed one.
+  const order = read.data?.status === 'placed' ? read.data : undefined;
+  const isSaved = useRead('listOrders').data?.saved_order_id === id;
+  if (isSaved && !order) return <Redirect href="/edit-order" />;
+
+  return (
+    <Screen back title={t('order')} read={read} footer={order && <DuplicateButton id={id} />}>
+      <Loaded read={{ ...read, data: order }}>
+        {(order) => (
+          <Scroll onRefresh={read.refresh}>
+            <StatusCard order={order} />
+            <LinesCard total={order.total_cents}>
+              {order.lines.map(({ supplied_qty, ...line }) => (
+                <FixedLine
+                  key={line.product_id}
+                  catalog={catalog}
+                  line={{ ...line, qty: supplied_qty }}
+                  warning={
+                    supplied_qty === line.qty
+                      ? undefined
+                      : t(line.qty ? 'supplied' : 'substitute', {
+                          supplied: supplied_qty,
+                          ordered: line.qty,
+                        })
+                  }
+                />
+              ))}
+            </LinesCard>
+          </Scroll>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function StatusCard({ order }: { order: OrderDetail }) {
+  const t = useTexts();
+  const { day, dayAndTime } = useFormats();
+  return (
+    <Card>
+      <OrderBadge order={order} />
+      {order.pickup_date && <Heading>{t('pickupOn', { day: day(order.pickup_date) })}</Heading>}
+      {order.voided_at ? (
+        <Callout tone="bad" title={t('voidedHint')} />
+      ) : (
+        <ProgressSteps progress={order.progress} />
+      )}
+      <MenuRow
+        icon={MapPin}
+        label={order.pickup_point_name ?? ''}
+        detail={t('placedAt', { time: dayAndTime(order.dated_local) })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useFormats } from '@/data/use-formats';
+import { Callout } from '@/ui/callout';
+import { Card } from '@/ui/card';
+import { Chip, ChipRow } from '@/ui/chips';
+import { MenuRow } from '@/ui/menu-row';
+import { useTexts } from './texts';
+import type { usePickup } from './use-pickup';
+
+export function PickupCard({ known, point, date, choose }: ReturnType<typeof usePickup>) {
+  const t = useTexts();
+  const { shortDay } = useFormats();
+  if (!known) return null;
+  if (!point) {
+    return (
+      <Card ground="paleCarrot" border="paleCarrot">
+        <MenuRow
+          icon={MapPin}
+          label={t('noPoint')}
+          onPress={() => router.dismissTo('/trade-profile')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card style={{ overflow: 'hidden' }}>
+      <MenuRow
+        icon={MapPin}
+        label={point.name}
+        detail={[point.address, point.opening_hours].filter(Boolean).join('\n')}
+      />
+      {date ? (
+        <ChipRow label={t('pickupDate')}>
+          {point.pickup_dates.map((open) => (
+            <Chip
+              key={open}
+              label={shortDay(open)}
+              selected={open === date}
+              onPress={() => choose(open)}
+            />
+          ))}
+        </ChipRow>
+      ) : (
+        <Callout title={t('noDates')} />
+      )}
+    </Card>
+  );
+}

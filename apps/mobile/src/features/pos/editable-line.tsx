@@ -1,0 +1,94 @@
+import { MAX_UNITS } from '@food-basket/rules';
+import { type ReactNode, useState } from 'react';
+import { useFormats } from '@/data/use-formats';
+import { showOutOfStock } from '@/features/products/warnings';
+import { Stepper } from '@/ui/stepper';
+import { LineRow } from './line-row';
+import type { Line } from './lines';
+import { NoteSheet } from './note-sheet';
+import { t } from './texts';
+import type { Catalog } from './use-catalog';
+
+/** What stands between a line and being placed as it is. */
+export function stockWarning(catalog: Catalog, { product_id, qty }: Line) {
+  const stock = catalog.find(product_id)?.stock;
+  if (stock === undefined) return t('noLongerSold');
+  if (stock === 0) return t('soldOut');
+  return qty > stock ? t('onlyLeft', { count: stock }) : undefined;
+}
+
+/** Refuses what goes past the known stock, and then checks whether that figure is still right. */
+export function withinStock(catalog: Catalog, { product_id, qty, name }: Line) {
+  if (qty <= (catalog.find(product_id)?.stock ?? 0)) return true;
+  showOutOfStock(name);
+  catalog.refresh();
+  return false;
+}
+
+type Props = {
+  catalog: Catalog;
+  line: Line;
+  onChange: (line: Line) => void;
+  disabled?: boolean;
+  showTotal?: boolean;
+  /** For an order that is placed on later days, when today's stock will not count. */
+  anyStock?: boolean;
+  children?: ReactNode;
+};
+
+export function EditableLine({
+  catalog,
+  line,
+  onChange,
+  disabled,
+  showTotal,
+  anyStock,
+  children,
+}: Props) {
+  const { money, pricePer } = useFormats();
+  // By id, because a list hands this row to another product as it scrolls.
+  const [noting, setNoting] = useState<string>();
+  const product = catalog.find(line.product_id);
+  const price = pricePer(line.unit_price_cents, line.unit);
+
+  function step(by: number) {
+    const changed = { ...line, qty: line.qty + by };
+    if (by < 0 || anyStock || withinStock(catalog, changed)) onChange(changed);
+  }
+
+  return (
+    <>
+      <LineRow
+        name={line.name}
+        picture={catalog.pictureOf(product)}
+        detail={showTotal ? `${price} · ${money(line.qty * line.unit_price_cents)}` : price}
+        allergens={product?.allergens}
+        note={line.note}
+        warning={stockWarning(catalog, line)}
+        dimmed={!product?.stock}
+        onPress={() => disabled || setNoting(line.product_id)}
+        end={
+          <Stepper
+            name={line.name}
+            value={line.qty}
+            max={MAX_UNITS}
+            disabled={disabled}
+            onStep={step}
+          />
+        }
+      >
+        {children}
+      </LineRow>
+      {noting === line.product_id && (
+        <NoteSheet
+          line={line}
+          product={product}
+          onDone={(note) => {
+            setNoting(undefined);
+            if (note !== line.note) onChange({ ...line, note });
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import Star from 'lucide-react-native/icons/star';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useRead } from '@/data/use-read';
+import { Chip, ChipRow } from '@/ui/chips';
+import { SearchField } from '@/ui/field';
+import { Column } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { Empty } from '@/ui/states';
+import { Heading } from '@/ui/text';
+import { space, useStacked } from '@/ui/theme';
+import { DivergedQuestion } from './diverged-question';
+import { NoLongerSold } from './no-longer-sold';
+import { ProductRow } from './product-row';
+import type { Saved } from './selection';
+import { ALL, type ListRow, rowsOf, searchShelves, USUALS, useShelves, usualRows } from './shelves';
+import { useTexts } from './texts';
+import type { Catalog } from './use-catalog';
+
+const keyOf = (row: ListRow) => row.key;
+const kindOf = (row: ListRow) => ('heading' in row ? 'heading' : 'product');
+
+type Props = { catalog: Catalog; saved: Saved; onRefresh: () => Promise<unknown> };
+
+export function ProductList({ catalog, saved, onRefresh }: Props) {
+  const t = useTexts();
+  const stacked = useStacked();
+  const usuals = useRead('listUsuals').data?.items;
+  const shelves = useShelves(catalog);
+  const [query, setQuery] = useState('');
+  const [picked, setPicked] = useState(ALL);
+  const chips = [
+    ...(usuals?.length ? [{ id: USUALS, name: t('usuals') }] : []),
+    { id: ALL, name: t('all') },
+    ...shelves,
+  ];
+  const chip = !query.trim() && chips.some(({ id }) => id === picked) ? picked : ALL;
+
+  // The field and the chips answer at once; the rows follow when there is time.
+  const shownQuery = useDeferredValue(query.trim());
+  const shownChip = useDeferredValue(chip);
+  const rows = useMemo(() => {
+    if (shownQuery) return searchShelves(shelves, shownQuery);
+    return shownChip === USUALS ? usualRows(catalog, usuals ?? []) : rowsOf(shelves, shownChip);
+  }, [catalog, shelves, usuals, shownQuery, shownChip]);
+
+  const renderRow = useCallback(
+    ({ item }: { item: ListRow }) =>
+      'heading' in item ? (
+        <Column style={{ paddingTop: space.md, paddingBottom: space.xs }}>
+          <Heading>{item.heading}</Heading>
+        </Column>
+      ) : (
+        <ProductRow catalog={catalog} saved={saved} blank={item.blank} usual={item.usual} />
+      ),
+    [catalog, saved],
+  );
+
+  const filters = (
+    <Column gap="sm" style={{ paddingHorizontal: stacked ? 0 : space.lg, paddingBottom: space.sm }}>
+      <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+      <ChipRow label={t('categories')}>
+        {chips.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            icon={id === USUALS ? Star : undefined}
+            selected={id === chip}
+            onPress={() => {
+              setQuery('');
+              setPicked(id);
+            }}
+          />
+        ))}
+      </ChipRow>
+    </Column>
+  );
+
+  return (
+    <>
+      {/* With large text they would leave no room for a product, so there they scroll away. */}
+      {!stacked && filters}
+      <List
+        data={rows}
+        topWhen={`${shownChip} ${shownQuery}`}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderItem={renderRow}
+        ItemSeparatorComponent={null}
+        onRefresh={onRefresh}
+        ListHeaderComponent={
+          <>
+            {stacked && filters}
+            <DivergedQuestion saved={saved} />
+            <NoLongerSold catalog={catalog} saved={saved} />
+          </>
+        }
+        ListEmptyComponent={
+          shownQuery ? (
+            <Empty
+              picture="magnifying-glass-tilted-left"
+              title={t('noMatch')}
+              detail={t('noMatchHint')}
+            />
+          ) : (
+            <Empty picture="seedling" title={t('noProducts')} detail={t('noProductsHint')} />
+          )
+        }
+      />
+    </>
+  );
+}
