@@ -26,13 +26,13 @@ type ListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> &
   Refreshable & {
     /** The list returns to its top when this changes, as it should for a new search. */
     topWhen?: string;
-    ref?: Ref<FlashListRef<Item> | null>;
+    ref?: Ref<FlashListRef<Item>>;
   };
 
 /** A screen's rows. Only those in view exist, and pulling down refreshes. */
 export function List<Item>({ onRefresh, topWhen, ref, ...rest }: ListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
-  useImperativeHandle(ref, () => list.current);
+  useImperativeHandle(ref, () => list.current as FlashListRef<Item>);
   useEffect(() => {
     if (topWhen !== undefined) list.current?.scrollToTop({ animated: false });
   }, [topWhen]);
