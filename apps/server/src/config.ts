@@ -11,6 +11,8 @@ export interface Config {
   databaseUrl: string | undefined;
   publicUrl: string | undefined;
   smtpUrl: string | undefined;
+  /** The sender's address, where the usual one will not do. */
+  mailFrom: string | undefined;
   /** How many proxies stand in front, or their addresses. */
   trustProxy: number | string[];
   /** Requests a minute for each signed-in person. */
@@ -48,6 +50,7 @@ const environment = Joi.object({
     Joi.string().uri({ scheme: ['smtp', 'smtps'] }),
     'an address such as smtps://user:password@host',
   ),
+  MAIL_FROM: setting(Joi.string().email({ tlds: false }), 'an e-mail address'),
   TRUST_PROXY: setting(
     Joi.alternatives(
       Joi.boolean().cast('number'),
@@ -74,6 +77,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     databaseUrl: value.DATABASE_URL,
     publicUrl: value.PUBLIC_URL,
     smtpUrl: value.SMTP_URL,
+    mailFrom: value.MAIL_FROM,
     trustProxy: value.TRUST_PROXY,
     rateLimit: value.RATE_LIMIT,
     dailyBackups: value.DAILY_BACKUPS,

@@ -15,10 +15,13 @@ export interface Context {
   /** The same moment on the co-op's wall clock, and its date there. */
   wallNow: string;
   today: string;
+  /** The address that links are built from, never a request's Host header. */
+  publicUrl: string;
+  sendsMail: boolean;
 }
 
 type Work<T> = (context: Context) => Promise<T>;
-type Source = Pick<Services, 'db' | 'clock'>;
+type Source = Pick<Services, 'config' | 'db' | 'clock'>;
 
 export interface WriteOptions {
   actorId?: string | null;
@@ -46,9 +49,22 @@ export function write<T>(
   );
 }
 
-async function createContext({ clock }: Source, tx: Sql, actorId: string | null): Promise<Context> {
+async function createContext(
+  { config, clock }: Source,
+  tx: Sql,
+  actorId: string | null,
+): Promise<Context> {
   const settings = await readSettings(tx);
   const now = clock().toISOString();
   const wallNow = toWallTime(now, settings.time_zone);
-  return { tx, actorId, settings, now, wallNow, today: dateOf(wallNow) };
+  return {
+    tx,
+    actorId,
+    settings,
+    now,
+    wallNow,
+    today: dateOf(wallNow),
+    publicUrl: config.publicUrl ?? '',
+    sendsMail: config.smtpUrl !== undefined,
+  };
 }

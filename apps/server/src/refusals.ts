@@ -10,7 +10,7 @@ export function found<T>(record: T | undefined, what: string): T {
 export function wrongField(
   field: string,
   message: string,
-  code: 'invalid' | 'conflict' = 'invalid',
+  code: 'invalid' | 'conflict' | 'forbidden' = 'invalid',
 ): Refusal {
   return new Refusal(code, message, { fields: { [field]: message } });
 }

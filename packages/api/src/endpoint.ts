@@ -13,6 +13,8 @@ export interface Endpoint {
   answer: Schema<unknown>;
   /** The request or the answer holds a password, a token or a link's secret, so neither is stored. */
   secret?: true;
+  /** A POST that changes nothing, such as a preview. The audit log passes over it. */
+  readOnly?: true;
   /** In bytes, where the default is too small. */
   bodyLimit?: number;
 }

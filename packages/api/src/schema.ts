@@ -108,7 +108,11 @@ export const date = typed<string>(
 
 export const wallTime = typed<string>(
   Joi.string()
-    .pattern(/^\d{4}-\d\d-\d\dT\d\d:\d\d$/)
+    .custom((value: string, helpers) =>
+      /^.{10}T(([01]\d|2[0-3]):[0-5]\d|24:00)$/.test(value) && isDate(value.slice(0, 10))
+        ? value
+        : helpers.message({ custom: '{{#label}} must be a date and a time' }),
+    )
     .description('The co-op’s wall time, YYYY-MM-DDTHH:mm'),
 );
 

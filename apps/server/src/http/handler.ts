@@ -32,8 +32,14 @@ export interface DirectCall<E extends Endpoint> extends Call<E> {
   read<T>(work: (context: Context) => Promise<T>): Promise<T>;
   /** For the lists that every phone keeps asking for. Return what it gives unchanged. */
   cached(caching: Caching<AnswerOf<E>>, load: () => Promise<AnswerOf<E>>): Promise<AnswerOf<E>>;
-  /** The call's one transaction, under its Idempotency-Key. */
-  write(work: (context: Context) => Promise<AnswerOf<E>>): Promise<AnswerOf<E>>;
+  /**
+   * The call's one transaction, under its Idempotency-Key and, for staff, with its audit entry. A
+   * secret endpoint is replayed only if its answer holds no secret and it gives the rest of its body.
+   */
+  write(
+    work: (context: Context) => Promise<AnswerOf<E>>,
+    replay?: { withoutSecret: object },
+  ): Promise<AnswerOf<E>>;
 }
 
 /**

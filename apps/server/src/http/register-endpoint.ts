@@ -6,6 +6,7 @@ import type { Remember } from '../db/read-cache.ts';
 import { writeOnce } from '../features/accounts/stored-writes.ts';
 import type { Services } from '../services.ts';
 import { admit, identify } from './access.ts';
+import { audited, isAudited } from './audit.ts';
 import { cachedAnswer } from './cached-answer.ts';
 import type { DirectCall, Handler } from './handler.ts';
 
@@ -42,8 +43,10 @@ export function registerEndpoint(
       const profile = caller?.profile ?? null;
       const actorId = caller?.user.id ?? null;
       const body = checkedBody(endpoint, request);
+      const params = checkedParams(request);
+      let hasWritten = false;
       const call = {
-        params: checkedParams(request),
+        params,
         query: endpoint.query && checked(endpoint.query, { ...(request.query as object) }),
         body,
         caller,
@@ -56,23 +59,38 @@ export function registerEndpoint(
         reply,
         read: (work) => read(services, work, actorId),
         cached: (caching, load) => cachedAnswer(request, reply, services.clock, caching, load),
-        write(work) {
+        write(work, replay) {
+          hasWritten = true;
           const key = idempotencyKey(request);
+          const logged = (context: Context) =>
+            audited(context, { name, endpoint, params, body }, work);
+          const target = `${request.method} ${request.url}`;
           const once = (context: Context) =>
-            key && actorId && !endpoint.secret
+            key && actorId && (replay || !endpoint.secret)
               ? writeOnce(
                   context,
-                  { accountId: actorId, key, target: `${request.method} ${request.url}`, body },
-                  work,
+                  { accountId: actorId, key, target, body: replay?.withoutSecret ?? body },
+                  logged,
                 )
-              : work(context);
+              : logged(context);
           return write(services, once, { actorId, personId: profile?.id });
         },
       } as DirectCall<Endpoint>;
 
-      if ('direct' in handler) return handler.direct(call);
+      if ('direct' in handler) {
+        const answer = await handler.direct(call);
+        // Work that no transaction can hold, such as making a backup, is logged once it is done.
+        if (!hasWritten && isAudited(endpoint)) {
+          await write(
+            services,
+            (context) => audited(context, { name, endpoint, params, body }, async () => answer),
+            { actorId },
+          );
+        }
+        return answer;
+      }
       const work = (context: Context) => handler(context, call);
-      return endpoint.method === 'GET' ? call.read(work) : call.write(work);
+      return endpoint.method === 'GET' || endpoint.readOnly ? call.read(work) : call.write(work);
     },
   });
 }
@@ -100,7 +118,7 @@ function checkedParams({ params }: FastifyRequest) {
   if (!Object.values(params as object).every((value) => PRINTABLE.test(value))) {
     throw new Refusal('not_found', 'There is nothing at this address');
   }
-  return params;
+  return params as Record<string, string>;
 }
 
 function idempotencyKey({ headers }: FastifyRequest): string | undefined {

@@ -1,5 +1,8 @@
 import type { AllEndpoints } from '@food-basket/api/staff';
+import { passwordRoutes } from '../features/accounts/password-routes.ts';
 import { accountRoutes } from '../features/accounts/routes.ts';
+import { actingForRoutes } from '../features/acting-for/routes.ts';
+import { auditRoutes } from '../features/audit/routes.ts';
 import { backupRoutes } from '../features/backups/routes.ts';
 import { basketRoutes } from '../features/baskets/routes.ts';
 import { calendarRoutes } from '../features/calendar/routes.ts';
@@ -7,8 +10,10 @@ import { calendarFeedRoutes } from '../features/calendar-feed/routes.ts';
 import { catalogRoutes } from '../features/catalog/routes.ts';
 import { closureRoutes } from '../features/closures/routes.ts';
 import { firstRunRoutes } from '../features/first-run/routes.ts';
+import { mailRoutes } from '../features/mail/routes.ts';
 import { noticeRoutes } from '../features/notices/routes.ts';
 import { orderRoutes } from '../features/orders/routes.ts';
+import { myAccountRoutes } from '../features/people/my-account-routes.ts';
 import { peopleRoutes } from '../features/people/routes.ts';
 import { pickupPointRoutes } from '../features/pickup-points/routes.ts';
 import { pictureRoutes } from '../features/pictures/routes.ts';
@@ -21,6 +26,8 @@ import type { Handlers } from './handler.ts';
 /** An endpoint with no handler is a type error here. */
 export const routes: Handlers<AllEndpoints> = {
   ...accountRoutes,
+  ...actingForRoutes,
+  ...auditRoutes,
   ...backupRoutes,
   ...basketRoutes,
   ...calendarFeedRoutes,
@@ -31,7 +38,10 @@ export const routes: Handlers<AllEndpoints> = {
   ...pickupPointRoutes,
   ...pictureRoutes,
   ...firstRunRoutes,
+  ...mailRoutes,
+  ...myAccountRoutes,
   ...noticeRoutes,
+  ...passwordRoutes,
   ...orderRoutes,
   ...peopleRoutes,
   ...recipeRoutes,

@@ -2,6 +2,7 @@ import { write } from '../context.ts';
 import { forgetExpired } from '../features/accounts/forget-expired.ts';
 import { backUpDaily } from '../features/backups/daily-backup.ts';
 import { settleDueBaskets } from '../features/baskets/settle.ts';
+import { forgetSentMail, sendDueMail } from '../features/mail/send-mail.ts';
 import { forgetUnusedPhotos } from '../features/pictures/photos.ts';
 import { generateAllBaskets } from '../features/plans/generate.ts';
 import { placeStandingOrders } from '../features/standing-orders/place-due.ts';
@@ -28,5 +29,7 @@ export const jobs: Job[] = [
     everyMinutes: 1440,
     run: (services) => write(services, forgetUnusedPhotos),
   },
+  { name: 'mail', everyMinutes: 1 / 12, run: sendDueMail },
+  { name: 'sent mail', everyMinutes: 1440, run: (services) => write(services, forgetSentMail) },
   { name: 'daily backup', everyMinutes: 60, run: backUpDaily },
 ];

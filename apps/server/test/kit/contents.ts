@@ -13,6 +13,12 @@ export async function contents(tx, leftOut = []) {
   return tables;
 }
 
+/** The tables in which a text occurs. */
+export async function tablesHolding(coop, text) {
+  const tables = Object.entries<string[]>(await contents(coop.services.db.reader));
+  return tables.filter(([, rows]) => rows.some((row) => row.includes(text))).map(([name]) => name);
+}
+
 /** Opens the data that these settings name, as it is, for one look or change. */
 export async function withData(env, work) {
   const db = openDatabase(readConfig(env));

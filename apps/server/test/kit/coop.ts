@@ -66,6 +66,9 @@ export async function startCoop({
       server = null;
       await untilRefused(coop.url);
     },
+    passMinutes(minutes) {
+      time = new Date(time.getTime() + minutes * 60_000);
+    },
     async runJobs() {
       for (const job of jobs) await job.run(coop.services);
     },

@@ -36,7 +36,14 @@ export type Session = Infer<typeof session>;
 export const signedIn = object({ token: anyText, user, profile: nullable(profile) });
 export type SignedIn = Infer<typeof signedIn>;
 
-export const coop = object({ name: anyText, time_zone: anyText, currency: anyText, today: date });
+export const coop = object({
+  name: anyText,
+  time_zone: anyText,
+  currency: anyText,
+  today: date,
+  /** Whether the server has a mail server to send through. */
+  sends_mail: flag,
+});
 export type Coop = Infer<typeof coop>;
 
 export const accountEndpoints = defineEndpoints({

@@ -4,6 +4,7 @@ import { calendarEndpoints } from './calendar.ts';
 import { catalogEndpoints } from './catalog.ts';
 import { chefRoutineEndpoints } from './chef-routines.ts';
 import { memberRoutineEndpoints } from './member-routines.ts';
+import { myAccountEndpoints } from './my-account.ts';
 import { noticeEndpoints } from './notices.ts';
 import { orderEndpoints } from './orders.ts';
 import { recipeEndpoints } from './recipes.ts';
@@ -14,6 +15,7 @@ export * from './calendar.ts';
 export * from './catalog.ts';
 export * from './chef-routines.ts';
 export * from './member-routines.ts';
+export * from './my-account.ts';
 export * from './notices.ts';
 export * from './orders.ts';
 export * from './recipes.ts';
@@ -26,6 +28,7 @@ export const appEndpoints = {
   ...catalogEndpoints,
   ...chefRoutineEndpoints,
   ...memberRoutineEndpoints,
+  ...myAccountEndpoints,
   ...noticeEndpoints,
   ...orderEndpoints,
   ...recipeEndpoints,

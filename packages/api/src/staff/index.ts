@@ -1,10 +1,13 @@
 import { appEndpoints } from '../app/index.ts';
+import { actingForEndpoints } from './acting-for.ts';
+import { auditEndpoints } from './audit.ts';
 import { staffBackupEndpoints } from './backups.ts';
 import { staffBasketEndpoints } from './baskets.ts';
 import { staffCatalogEndpoints } from './catalog.ts';
 import { staffCategoryEndpoints } from './categories.ts';
 import { closureEndpoints } from './closures.ts';
 import { firstRunEndpoints } from './first-run.ts';
+import { mailEndpoints } from './mail.ts';
 import { staffNoticeEndpoints } from './notices.ts';
 import { staffOrderEndpoints } from './orders.ts';
 import { staffPeopleEndpoints } from './people.ts';
@@ -15,12 +18,15 @@ import { planEndpoints } from './plans.ts';
 import { staffRecipeEndpoints } from './recipes.ts';
 import { staffSettingsEndpoints } from './settings.ts';
 
+export * from './acting-for.ts';
+export * from './audit.ts';
 export * from './backups.ts';
 export * from './baskets.ts';
 export * from './catalog.ts';
 export * from './categories.ts';
 export * from './closures.ts';
 export * from './first-run.ts';
+export * from './mail.ts';
 export * from './notices.ts';
 export * from './orders.ts';
 export * from './people.ts';
@@ -34,6 +40,9 @@ export * from './settings.ts';
 /** The whole table, from which the routes, the dashboard's client and OpenAPI derive. */
 export const allEndpoints = {
   ...appEndpoints,
+  ...actingForEndpoints,
+  ...auditEndpoints,
+  ...mailEndpoints,
   ...staffBackupEndpoints,
   ...staffBasketEndpoints,
   ...closureEndpoints,

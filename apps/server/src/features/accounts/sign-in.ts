@@ -1,73 +1,67 @@
 import { Refusal, type SignedIn } from '@food-basket/api';
+import type { Language } from '@food-basket/rules';
 import { type Context, read, write } from '../../context.ts';
-import { newId } from '../../db/ids.ts';
+import { wrongField } from '../../refusals.ts';
 import type { Services } from '../../services.ts';
-import { addTime, MINUTE_MS } from '../../time.ts';
+import { ATTEMPT_LIMITS, countAttempt, hasTooMany, type Source } from './attempts.ts';
+import { rememberLanguage } from './languages.ts';
 import { verifyPassword } from './passwords.ts';
-import { digest } from './secrets.ts';
 import { startSession } from './sessions.ts';
 
-export const FAILURE_WINDOW_MINUTES = 15;
-/** Only wrong passwords count, so a whole pickup queue can sign in from one Wi-Fi. */
-const MAX_FAILURES = { email_hash: 10, address: 100 };
-
-interface Attempt {
-  email: string;
+interface Attempt extends Source {
   password: string;
-  address: string;
 }
 
 export async function signIn(
   services: Services,
-  { email, password, address }: Attempt,
+  attempt: Attempt,
+  language: Language,
 ): Promise<SignedIn> {
-  // Unknown e-mails are counted too, so that the limit does not tell which exist.
-  const source = { email_hash: digest(email), address };
-  const known = await read(services, (context) => findAccount(context, email, source));
-  const isRight = await verifyPassword(password, known?.password_hash);
-
-  const signedIn = await write(
-    services,
-    async (context) => {
-      // Again, since other guesses or a new password may have come while this one was checked.
-      const account = await findAccount(context, email, source);
-      if (isRight && account && account.password_hash === known?.password_hash)
-        return startSession(context, account);
-      await context.tx
-        .insertInto('sign_in_failure')
-        .values({ id: newId(), ...source, created_at: context.now })
-        .execute();
-      return undefined;
-    },
-    { personId: email },
-  );
+  const signedIn = await ifPasswordIsRight(services, attempt, async (context, account) => {
+    await rememberLanguage(context, account.id, language);
+    return startSession(context, account);
+  });
   if (!signedIn) throw new Refusal('wrong_credentials', 'Wrong e-mail or password');
   return signedIn;
 }
 
-async function findAccount(
-  { tx, now }: Context,
-  email: string,
-  source: Record<keyof typeof MAX_FAILURES, string>,
-) {
-  for (const column of ['email_hash', 'address'] as const) {
-    const { failures } = await tx
-      .selectFrom('sign_in_failure')
-      .select((eb) => eb.fn.countAll<number>().as('failures'))
-      .where(column, '=', source[column])
-      .where('created_at', '>', addTime(now, -FAILURE_WINDOW_MINUTES * MINUTE_MS))
-      .executeTakeFirstOrThrow();
-    if (failures >= MAX_FAILURES[column]) {
-      throw new Refusal(
-        'rate_limited',
-        `Too many wrong passwords. Try again in ${FAILURE_WINDOW_MINUTES} minutes.`,
-      );
-    }
+/** Asks someone who is signed in for their password again. Guesses count as they do at sign-in. */
+export async function confirmPassword(services: Services, attempt: Attempt): Promise<void> {
+  if (!(await ifPasswordIsRight(services, attempt, async () => true))) {
+    throw wrongField('current_password', 'This is not your current password');
   }
-  return tx
+}
+
+async function ifPasswordIsRight<T>(
+  services: Services,
+  attempt: Attempt,
+  work: (context: Context, account: { id: string; is_staff: boolean }) => Promise<T>,
+): Promise<T | undefined> {
+  const known = await read(services, (context) => findAccount(context, attempt));
+  const isRight = await verifyPassword(attempt.password, known?.password_hash);
+  return write(
+    services,
+    async (context) => {
+      // Again, since other guesses or a new password may have come while this one was checked.
+      const account = await findAccount(context, attempt);
+      if (isRight && account && account.password_hash === known?.password_hash)
+        return work(context, account);
+      await countAttempt(context, 'sign_in_failure', attempt);
+      return undefined;
+    },
+    { personId: attempt.email },
+  );
+}
+
+async function findAccount(context: Context, source: Source) {
+  if (await hasTooMany(context, 'sign_in_failure', source)) {
+    const { minutes } = ATTEMPT_LIMITS.sign_in_failure;
+    throw new Refusal('rate_limited', `Too many wrong passwords. Try again in ${minutes} minutes.`);
+  }
+  return context.tx
     .selectFrom('account')
     .select(['id', 'is_staff', 'password_hash'])
-    .where('email', '=', email)
+    .where('email', '=', source.email)
     .where('active', '=', true)
     .executeTakeFirst();
 }

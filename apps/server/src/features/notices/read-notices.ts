@@ -70,6 +70,15 @@ export async function listNotices(
   return { ...page, items: page.items.map((row) => toNotice(context, row, language)) };
 }
 
+export async function listAllNotices(
+  context: Context,
+  reader: Profile,
+  language: Language,
+): Promise<Notice[]> {
+  const rows = await addressedTo(context, reader).orderBy('created_at').execute();
+  return rows.map((row) => toNotice(context, row, language));
+}
+
 export async function markRead(
   context: Context,
   reader: Profile,

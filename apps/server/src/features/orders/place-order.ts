@@ -9,6 +9,7 @@ import { fitToStock, shortfall } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { newId } from '../../db/ids.ts';
 import { activePickupPoint } from '../calendar/pickup-points.ts';
+import { queueMail } from '../outbox/queue-mail.ts';
 import { moveStock, outOfStock } from '../stock/ledger.ts';
 import { takeShelf } from '../stock/shelf.ts';
 import { findOrder, type OrderRow, orderLines } from './read-orders.ts';
@@ -77,6 +78,8 @@ export async function placeLines(
     duplicated_from,
   };
   const total_cents = await storeOrder(context, { ...head, status: 'placed' }, lines, shelf);
+
+  await queueMail(context, [{ account_id: client.id, kind: 'order', subject_id: id }]);
 
   const { removed, reduced } = shortfall(order.lines, lines);
   return {

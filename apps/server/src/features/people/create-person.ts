@@ -3,10 +3,14 @@ import type { Context } from '../../context.ts';
 import { newId } from '../../db/ids.ts';
 import { wrongField } from '../../refusals.ts';
 import { listPickupPoints } from '../calendar/pickup-points.ts';
+import { getPerson } from './read-people.ts';
+
+export const emailTaken = (email: string) =>
+  wrongField('email', `${email} already has an account`, 'conflict');
 
 export async function createPerson(
   context: Context,
-  { email, display_name, role, ...input }: Omit<NewPerson, 'password'>,
+  { email, display_name, role, phone = '', language, ...input }: Omit<NewPerson, 'password'>,
   passwordHash: string | null,
 ): Promise<Person> {
   const { tx, now } = context;
@@ -25,14 +29,18 @@ export async function createPerson(
       password_hash: passwordHash,
       is_staff,
       staff_name: is_staff ? display_name : null,
+      last_language: language ?? null,
       created_at: now,
     })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!added) throw wrongField('email', `${email} already has an account`, 'conflict');
+  if (!added) throw emailTaken(email);
 
   if (!is_staff)
-    await tx.insertInto('profile').values({ id, role, display_name, pickup_point_id }).execute();
-  return { id, email, display_name, role, pickup_point_id };
+    await tx
+      .insertInto('profile')
+      .values({ id, role, display_name, pickup_point_id, phone })
+      .execute();
+  return getPerson(context, id);
 }

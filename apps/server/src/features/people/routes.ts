@@ -1,16 +1,59 @@
+import { wholeList } from '../../db/paging.ts';
 import type { Routes } from '../../http/handler.ts';
 import { hashPassword } from '../accounts/passwords.ts';
 import { createPerson } from './create-person.ts';
-import { updateProfile } from './update-profile.ts';
+import { deactivatePeople, previewLeaving, reactivatePeople } from './deactivate.ts';
+import { deletePerson } from './delete-person.ts';
+import { createPasswordLinks } from './invite.ts';
+import { getLivingPerson, getPerson, listPeople } from './read-people.ts';
+import { updatePerson } from './update-person.ts';
 
 export const peopleRoutes = {
-  getProfile: { direct: async ({ profile }) => profile },
-  updateProfile: (context, { profile, body }) => updateProfile(context, profile, body),
+  listPeople: async (context, { query }) => wholeList(await listPeople(context, query.role)),
+  getPerson: (context, { params }) => getPerson(context, params.id),
+  updatePerson: (context, { params, body }) => updatePerson(context, params.id, body),
+  createPasswordLinks: async (context, { body }) =>
+    wholeList(await createPasswordLinks(context, body)),
 
   createPerson: {
     async direct({ body: { password, ...person }, write }) {
-      const passwordHash = password ? await hashPassword(password) : null;
-      return write((context) => createPerson(context, person, passwordHash));
+      if (password) {
+        const hash = await hashPassword(password);
+        return write(
+          async (context) => ({ ...(await createPerson(context, person, hash)), invitation: null }),
+          { withoutSecret: person },
+        );
+      }
+      return write(async (context) => {
+        const { id } = await createPerson(context, person, null);
+        const [invitation = null] = await createPasswordLinks(context, {
+          person_ids: [id],
+          mail: true,
+        });
+        return { ...(await getPerson(context, id)), invitation };
+      });
     },
+  },
+
+  async previewLeaving(context, { params: { id } }) {
+    await getLivingPerson(context, id);
+    return previewLeaving(context, id);
+  },
+
+  async deactivatePerson(context, { params: { id } }) {
+    await getLivingPerson(context, id);
+    await deactivatePeople(context, [id]);
+    return getPerson(context, id);
+  },
+
+  async reactivatePerson(context, { params: { id } }) {
+    await getLivingPerson(context, id);
+    await reactivatePeople(context, [id]);
+    return getPerson(context, id);
+  },
+
+  async deletePerson(context, { params: { id } }) {
+    await deletePerson(context, id);
+    return getPerson(context, id);
   },
 } satisfies Routes;

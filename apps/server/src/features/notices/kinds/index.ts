@@ -1,3 +1,4 @@
+import { actingForNotices } from './acting-for.ts';
 import { orderNotices } from './orders.ts';
 import { pickupPointNotices } from './pickup-points.ts';
 import { planNotices } from './plans.ts';
@@ -6,6 +7,7 @@ import { standingOrderNotices } from './standing-orders.ts';
 
 /** Stored notices name their kind, so a released kind keeps its name and its parameters. */
 export const noticeKinds = {
+  ...actingForNotices,
   ...orderNotices,
   ...standingOrderNotices,
   ...repeatNotices,
