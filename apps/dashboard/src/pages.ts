@@ -24,6 +24,7 @@ const setUp: PageEntry[] = [
   ),
   linked('/settings', 'Settings', icons.Settings, () => import('./features/settings/page.tsx')),
   unlinked('/getting-started', () => import('./features/first-run/checklist-page.tsx')),
+  linked('/import', 'Import', icons.Upload, () => import('./features/spreadsheets/page.tsx')),
   linked('/backups', 'Backups', icons.DatabaseBackup, () => import('./features/backups/page.tsx')),
   linked('/handbook', 'Handbook', icons.BookOpen, () => import('./features/handbook/page.tsx')),
 ];

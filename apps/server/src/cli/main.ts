@@ -4,6 +4,8 @@ import { reasonOf } from '../faults.ts';
 import { backupCommand } from './backup.ts';
 import { checkCommand } from './check.ts';
 import { demoCommand } from './demo.ts';
+import { exportCommand } from './export.ts';
+import { importCommand } from './import.ts';
 import { restoreCommand } from './restore.ts';
 import { serveCommand } from './serve.ts';
 import { staffCommand } from './staff.ts';
@@ -14,6 +16,8 @@ const program = new Command('food-basket')
   .addCommand(serveCommand)
   .addCommand(demoCommand)
   .addCommand(staffCommand)
+  .addCommand(importCommand)
+  .addCommand(exportCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
   .addCommand(checkCommand);

@@ -27,13 +27,17 @@ const statements = new LRUCache<
 /**
  * Inserts any number of rows, or none, with the columns that the first one names. The SQL is
  * written out here because the query builder takes longer over each value than the database does.
+ * With `orUpdateBy`, a row whose key is already stored updates that one instead.
  */
 export async function insertAll<T extends keyof Tables>(
   tx: Sql,
   table: T,
   rows: readonly Insertable<Tables[T]>[],
+  { orUpdateBy }: { orUpdateBy?: keyof Tables[T] & string } = {},
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}) as (keyof Insertable<Tables[T]> & string)[];
+  const updates = columns.filter((name) => name !== orUpdateBy).map((name) => `"${name}" = excluded."${name}"`);
+  const orUpdate = orUpdateBy ? ` on conflict ("${orUpdateBy}") do update set ${updates.join(', ')}` : '';
   for (const chunk of chunks(rows, 200)) {
     const values = [];
     for (const row of chunk) for (const column of columns) values.push(row[column] ?? null);
@@ -45,6 +49,6 @@ export async function insertAll<T extends keyof Tables>(
       isNumbered: isPostgres(tx),
     };
     const statement = statements.memo(`${context.isNumbered} ${chunk.length} ${into}`, { context });
-    await tx.executeQuery(CompiledQuery.raw(statement, values));
+    await tx.executeQuery(CompiledQuery.raw(statement + orUpdate, values));
   }
 }

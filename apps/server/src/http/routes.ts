@@ -21,6 +21,7 @@ import { planRoutes } from '../features/plans/routes.ts';
 import { recipeRoutes } from '../features/recipes/routes.ts';
 import { settingsRoutes } from '../features/settings/routes.ts';
 import { standingOrderRoutes } from '../features/standing-orders/routes.ts';
+import { spreadsheetRoutes } from '../features/spreadsheets/routes.ts';
 import type { Handlers } from './handler.ts';
 
 /** An endpoint with no handler is a type error here. */
@@ -47,4 +48,5 @@ export const routes: Handlers<AllEndpoints> = {
   ...recipeRoutes,
   ...settingsRoutes,
   ...standingOrderRoutes,
+  ...spreadsheetRoutes,
 };

@@ -22,16 +22,31 @@ export interface WorkerInput {
 export type WorkerMessage =
   { result: unknown } | { refusal: RefusalBody } | { progress: Parameters<Progress> };
 
+/** For work on a file that someone sent. Passing either limit ends the worker, and only the worker. */
+interface WorkerLimits {
+  seconds: number;
+  megabytes: number;
+}
+
 /** Keeps slow work (parsing, big reports, backups) from freezing the server. */
 export function runInWorker<Name extends TaskName>(
   { config, clock }: Services,
   name: Name,
   input: TaskNamed<Name>['input'],
   onProgress?: Progress,
+  limits?: WorkerLimits,
 ) {
   const workerData: WorkerInput = { name, input, config, now: clock() };
   return new Promise<TaskNamed<Name>['result']>((resolve, reject) => {
-    new Worker(paths.worker, { workerData })
+    const resourceLimits = { maxOldGenerationSizeMb: limits?.megabytes };
+    const worker = new Worker(paths.worker, { workerData, resourceLimits });
+    const giveUp = () => {
+      reject(Object.assign(new Error(`The ${name} task took too long`), { code: 'ERR_WORKER_TIMEOUT' }));
+      void worker.terminate();
+    };
+    const timer = limits && setTimeout(giveUp, limits.seconds * 1000);
+    worker
+      .on('exit', () => clearTimeout(timer))
       .on('message', (message: WorkerMessage) => {
         if ('progress' in message) return onProgress?.(...message.progress);
         if ('result' in message) return resolve(message.result as never);

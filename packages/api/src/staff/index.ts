@@ -17,6 +17,7 @@ import { plannerEndpoints } from './planner.ts';
 import { planEndpoints } from './plans.ts';
 import { staffRecipeEndpoints } from './recipes.ts';
 import { staffSettingsEndpoints } from './settings.ts';
+import { spreadsheetEndpoints } from './spreadsheets.ts';
 
 export * from './acting-for.ts';
 export * from './audit.ts';
@@ -36,6 +37,8 @@ export * from './planner.ts';
 export * from './plans.ts';
 export * from './recipes.ts';
 export * from './settings.ts';
+export * from './spreadsheets.ts';
+export * from './import-fields.ts';
 
 /** The whole table, from which the routes, the dashboard's client and OpenAPI derive. */
 export const allEndpoints = {
@@ -58,6 +61,7 @@ export const allEndpoints = {
   ...staffPeopleEndpoints,
   ...staffPickupPointEndpoints,
   ...staffSettingsEndpoints,
+  ...spreadsheetEndpoints,
 };
 
 export type AllEndpoints = typeof allEndpoints;

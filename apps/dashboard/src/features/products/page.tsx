@@ -5,6 +5,7 @@ import { useCallback, useState } from 'react';
 import { useList, useRead } from '../../data/use-read.ts';
 import { Page } from '../../ui/page.tsx';
 import { Loaded } from '../../ui/states.tsx';
+import { ImportButton } from '../spreadsheets/import-button.tsx';
 import { AddProductDialog } from './add-product-dialog.tsx';
 import { EditProductDialog } from './edit-product-dialog.tsx';
 import type { Grid } from './grid/grid-context.ts';
@@ -26,9 +27,9 @@ export default function ProductsPage() {
       about="Stock is what is for sale beyond the baskets' default contents."
       help="products"
       actions={
-        <Button leftSection={<Plus />} onClick={() => setDialog({ name: 'add' })}>
+<><ImportButton kind="products" /><Button leftSection={<Plus />} onClick={() => setDialog({ name: 'add' })}>
           Add product
-        </Button>
+        </Button></>
       }
     >
       <Loaded query={categories}>

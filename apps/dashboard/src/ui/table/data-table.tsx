@@ -1,3 +1,7 @@
+import type { Sheet } from '@food-basket/sheets';
+import { useFormat } from '../../data/coop.tsx';
+import { ExportMenu } from '../export-menu.tsx';
+import { toSheet } from './to-sheet.ts';
 import { Card, Group, Text } from '@mantine/core';
 import { type ReactNode, useEffect } from 'react';
 import type { Paging } from '../../data/use-paged-list.ts';
@@ -26,11 +30,13 @@ interface Props<Row> {
   maxHeight?: string;
   /** From `usePagedList`. The next page loads as the end comes near. */
   paging?: Paging<Row>;
+  /** What the export holds, where that is not the columns' plain values. */
+  toSheet?: (rows: readonly Row[]) => Sheet | Promise<Sheet>;
 }
 
 const NARROWEST_COLUMN = 130;
 
-/** Every list of the dashboard: sortable, and drawing only the rows in view. */
+/** Every list of the dashboard: sortable, exportable, and drawing only the rows in view. */
 export function DataTable<Row extends object>(props: Props<Row>) {
   const { name, columns, rowKey, onOpen, toolbar, empty, paging } = props;
   const { rows, ...sorting } = useSortedRows(props.rows, columns);
@@ -43,6 +49,12 @@ export function DataTable<Row extends object>(props: Props<Row>) {
   const loadMore = paging?.hasMore && end > rows.length - 10 ? paging.loadMore : undefined;
   useEffect(() => loadMore?.(), [loadMore]);
 
+  const format = useFormat();
+  async function wholeSheet() {
+    const all = paging?.hasMore ? await paging.loadAll() : rows;
+    return props.toSheet?.(all) ?? toSheet(all, columns, format);
+  }
+
   return (
     <Card padding={0}>
       <Group px={20} py="sm" gap="xs" className="no-print">
@@ -52,6 +64,7 @@ export function DataTable<Row extends object>(props: Props<Row>) {
             {count(rows.length, 'row')}
             {paging?.hasMore && ' so far'}
           </Text>
+          {rows.length > 0 && <ExportMenu name={name} sheet={wholeSheet} />}
         </Group>
       </Group>
       <section

@@ -3,6 +3,7 @@ import { weekOf } from '@food-basket/rules';
 import { type Context, read, write } from '../../context.ts';
 import { chunks, insertAll } from '../../db/bulk.ts';
 import { newId } from '../../db/ids.ts';
+import type { Progress } from '../../worker/tasks.ts';
 import type { Services } from '../../services.ts';
 import { skipAwayBaskets } from '../baskets/away.ts';
 import { cancelBaskets } from '../baskets/cancel-baskets.ts';
@@ -51,15 +52,14 @@ export async function generateBaskets(
 }
 
 /** The same for everyone, in short transactions. It writes nothing where nothing differs. */
-export async function generateAllBaskets(services: Services): Promise<void> {
+export async function generateAllBaskets(services: Services, onProgress?: Progress): Promise<void> {
   const members = await read(services, ({ tx }) =>
     tx.selectFrom('membership').select('member_id').distinct().execute(),
   );
   const compare = await read(services, prepareComparison);
-  for (const ids of chunks(
-    members.map((row) => row.member_id),
-    MEMBERS_PER_TRANSACTION,
-  )) {
+  const groups = chunks(members.map((row) => row.member_id), MEMBERS_PER_TRANSACTION);
+  for (const [done, ids] of groups.entries()) {
+    onProgress?.(done, groups.length);
     if (Object.values(await compare(ids)).some((baskets) => baskets.length > 0))
       await write(services, (context) => generateBaskets(context, ids));
     await setImmediate();

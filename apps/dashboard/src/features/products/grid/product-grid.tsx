@@ -1,3 +1,4 @@
+import { importableSheet } from '../../spreadsheets/importable-sheet.ts';
 import type { Category, List } from '@food-basket/api';
 import type { StaffProduct } from '@food-basket/api/staff';
 import { Kbd, Text } from '@mantine/core';
@@ -45,6 +46,7 @@ export function ProductGrid({ products, categories, mutate, open }: Props) {
     <GridContext value={grid}>
       <div>
         <DataTable
+ toSheet={importableSheet('products')}
           name="Products"
           rows={rows}
           columns={columns}

@@ -1,0 +1,44 @@
+import type { Role } from '@food-basket/api';
+import type { Context } from '../../../context.ts';
+import { insertAll } from '../../../db/bulk.ts';
+import { moveOpenBaskets } from '../../baskets/move-baskets.ts';
+import { type MembershipChange, storeMemberships } from '../../plans/set-memberships.ts';
+import type { Named } from '../named.ts';
+import { changedMeanwhile, type InSteps } from '../storing.ts';
+import { readPeople, type StoredPerson } from './stored.ts';
+
+export interface PeopleChanges {
+  kind: 'people';
+  /** Of the people against whom they were worked out. */
+  version: string;
+  pickupPoints: Named[];
+  added: StoredPerson[];
+  changed: StoredPerson[];
+  moved: Pick<StoredPerson, 'id' | 'pickup_point_id'>[];
+  memberships: MembershipChange[];
+}
+
+/** Leaves the plans' baskets to be made afterwards, in short transactions. */
+export async function storePeople(context: Context, changes: PeopleChanges, inSteps: InSteps) {
+  const { tx, now } = context;
+  if ((await readPeople(context)).version !== changes.version) throw changedMeanwhile();
+
+  const storeProfiles = (people: StoredPerson[]) =>
+    insertAll(
+      tx,
+      'profile',
+      people.map(({ id, role, name, pickup_point_id, phone }) => ({ id, role: role as Role, display_name: name, pickup_point_id, phone })),
+      { orUpdateBy: 'id' },
+    );
+
+  await insertAll(tx, 'pickup_point', changes.pickupPoints);
+  await inSteps(changes.added, async (some) => {
+    await insertAll(tx, 'account', some.map(({ id, email, active }) => ({ id, email, active, is_staff: false, created_at: now })));
+    await storeProfiles(some);
+  });
+  await inSteps(changes.changed, storeProfiles);
+  for (const [pointId, people] of Map.groupBy(changes.moved, (person) => person.pickup_point_id)) {
+    await inSteps(people, (some) => moveOpenBaskets(context, some.map(({ id }) => id), pointId));
+  }
+  await inSteps(changes.memberships, (some) => storeMemberships(context, some));
+}
