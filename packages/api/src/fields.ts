@@ -17,6 +17,7 @@ import {
   type Schema,
   storableText,
   text,
+  textOrEmpty,
   typed,
 } from './schema.ts';
 
@@ -70,3 +71,5 @@ export const pricesByProduct = typed<Record<string, number>>(
 export function productLines<T extends { product_id: string }>(line: Schema<T>): Schema<T[]> {
   return array(line, (list) => list.max(MAX_LINES).unique('product_id'));
 }
+
+export const phone = textOrEmpty(50);

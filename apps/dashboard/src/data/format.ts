@@ -20,7 +20,11 @@ export function createFormat({ currency, time_zone }: Pick<Coop, 'currency' | 't
   const dayAndTime = dateFormat({ ...DAY, ...TIME });
   const date = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   // Swedish is written in the ISO order.
-  const iso = new Intl.DateTimeFormat('sv', { dateStyle: 'short', timeStyle: 'short', timeZone: time_zone });
+  const iso = new Intl.DateTimeFormat('sv', {
+    dateStyle: 'short',
+    timeStyle: 'short',
+    timeZone: time_zone,
+  });
   return {
     /** 2026-10-06T20:00, from an instant */
     toWallTime: (instant: string) => iso.format(new Date(instant)).replace(' ', 'T'),

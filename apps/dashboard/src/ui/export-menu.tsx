@@ -19,7 +19,10 @@ export function ExportMenu({ name, sheet, size = 'sm' }: Props) {
   const [isSaving, start] = useTransition();
 
   async function save(format: 'xlsx' | 'csv') {
-    const [{ toCsv, toXlsx }, content] = await Promise.all([import('@food-basket/sheets'), sheet()]);
+    const [{ toCsv, toXlsx }, content] = await Promise.all([
+      import('@food-basket/sheets'),
+      sheet(),
+    ]);
     const file = format === 'csv' ? toCsv(content, { bom: true }) : await toXlsx(content, name);
     const dated = /\d{4}-\d\d/.test(name) ? name : `${name} ${today}`;
     saveFile(`${dated.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, '-')}.${format}`, file as BlobPart);
@@ -29,7 +32,14 @@ export function ExportMenu({ name, sheet, size = 'sm' }: Props) {
   return (
     <Menu position="bottom-end" withInitialFocusPlaceholder={false}>
       <Menu.Target>
-        <Button variant="default" size={size} leftSection={<Download />} loading={isSaving} aria-label={`Export ${name}`} className="no-print">
+        <Button
+          variant="default"
+          size={size}
+          leftSection={<Download />}
+          loading={isSaving}
+          aria-label={`Export ${name}`}
+          className="no-print"
+        >
           Export
         </Button>
       </Menu.Target>

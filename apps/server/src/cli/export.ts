@@ -12,7 +12,9 @@ export const exportCommand = new Command('export')
   .description('write products, or members and trade clients, as CSV on standard output')
   .addArgument(new Argument('<kind>').choices(IMPORT_KINDS))
   .action(async (kind: ImportKind) => {
-    const sheet = await withServices((services) => read(services, kind === 'products' ? exportProducts : exportPeople));
+    const sheet = await withServices((services) =>
+      read(services, kind === 'products' ? exportProducts : exportPeople),
+    );
     await pipeline([toCsv(sheet)], process.stdout).catch((error) => {
       // A reader such as `head` may have had enough.
       if (codeOf(error) !== 'EPIPE') throw error;

@@ -36,8 +36,12 @@ export async function insertAll<T extends keyof Tables>(
   { orUpdateBy }: { orUpdateBy?: keyof Tables[T] & string } = {},
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}) as (keyof Insertable<Tables[T]> & string)[];
-  const updates = columns.filter((name) => name !== orUpdateBy).map((name) => `"${name}" = excluded."${name}"`);
-  const orUpdate = orUpdateBy ? ` on conflict ("${orUpdateBy}") do update set ${updates.join(', ')}` : '';
+  const updates = columns
+    .filter((name) => name !== orUpdateBy)
+    .map((name) => `"${name}" = excluded."${name}"`);
+  const orUpdate = orUpdateBy
+    ? ` on conflict ("${orUpdateBy}") do update set ${updates.join(', ')}`
+    : '';
   for (const chunk of chunks(rows, 200)) {
     const values = [];
     for (const row of chunk) for (const column of columns) values.push(row[column] ?? null);

@@ -20,8 +20,8 @@ import { pictureRoutes } from '../features/pictures/routes.ts';
 import { planRoutes } from '../features/plans/routes.ts';
 import { recipeRoutes } from '../features/recipes/routes.ts';
 import { settingsRoutes } from '../features/settings/routes.ts';
-import { standingOrderRoutes } from '../features/standing-orders/routes.ts';
 import { spreadsheetRoutes } from '../features/spreadsheets/routes.ts';
+import { standingOrderRoutes } from '../features/standing-orders/routes.ts';
 import type { Handlers } from './handler.ts';
 
 /** An endpoint with no handler is a type error here. */

@@ -41,7 +41,9 @@ export function runInWorker<Name extends TaskName>(
     const resourceLimits = { maxOldGenerationSizeMb: limits?.megabytes };
     const worker = new Worker(paths.worker, { workerData, resourceLimits });
     const giveUp = () => {
-      reject(Object.assign(new Error(`The ${name} task took too long`), { code: 'ERR_WORKER_TIMEOUT' }));
+      reject(
+        Object.assign(new Error(`The ${name} task took too long`), { code: 'ERR_WORKER_TIMEOUT' }),
+      );
       void worker.terminate();
     };
     const timer = limits && setTimeout(giveUp, limits.seconds * 1000);

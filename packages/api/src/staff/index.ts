@@ -28,6 +28,7 @@ export * from './categories.ts';
 export * from './closures.ts';
 export * from './first-run.ts';
 export * from './mail.ts';
+export * from './import-fields.ts';
 export * from './notices.ts';
 export * from './orders.ts';
 export * from './people.ts';
@@ -38,7 +39,6 @@ export * from './plans.ts';
 export * from './recipes.ts';
 export * from './settings.ts';
 export * from './spreadsheets.ts';
-export * from './import-fields.ts';
 
 /** The whole table, from which the routes, the dashboard's client and OpenAPI derive. */
 export const allEndpoints = {

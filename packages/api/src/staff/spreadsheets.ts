@@ -1,13 +1,31 @@
 import Joi from 'joi';
 import { defineEndpoints } from '../endpoint.ts';
-import { anyInteger, anyText, array, bytes, type Infer, id, nullable, object, oneOf, optional, type Schema, text, textOrEmpty, typed } from '../schema.ts';
+import {
+  anyInteger,
+  anyText,
+  array,
+  bytes,
+  type Infer,
+  id,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  type Schema,
+  text,
+  textOrEmpty,
+  typed,
+} from '../schema.ts';
 import { fieldsOf, IMPORT_KINDS, IMPORT_LIMITS, type ImportField } from './import-fields.ts';
 
 const kind = oneOf(IMPORT_KINDS);
 
 const choices = Object.fromEntries(
   IMPORT_KINDS.flatMap(fieldsOf).flatMap((field) => [
-    [`map.${field}`, optional(textOrEmpty(300)).description('Its column’s header, or empty for none')],
+    [
+      `map.${field}`,
+      optional(textOrEmpty(300)).description('Its column’s header, or empty for none'),
+    ],
     [`set.${field}`, optional(textOrEmpty(300)).description('One value for every row')],
   ]),
 ) as Record<`${'map' | 'set'}.${ImportField}`, Schema<string | undefined>>;
@@ -26,7 +44,12 @@ const rowOutcome = object({
 });
 export type RowOutcome = Infer<typeof rowOutcome>;
 
-const counts = object({ added: anyInteger, changed: anyInteger, unchanged: anyInteger, refused: anyInteger });
+const counts = object({
+  added: anyInteger,
+  changed: anyInteger,
+  unchanged: anyInteger,
+  refused: anyInteger,
+});
 export type ImportCounts = Infer<typeof counts>;
 
 const importPreview = object({
@@ -45,7 +68,10 @@ const importPreview = object({
 });
 export type ImportPreview = Infer<typeof importPreview>;
 
-const importProgress = object({ step: oneOf(['reading', 'checking', 'storing', 'baskets']), percent: anyInteger });
+const importProgress = object({
+  step: oneOf(['reading', 'checking', 'storing', 'baskets']),
+  percent: anyInteger,
+});
 export type ImportProgress = Infer<typeof importProgress>;
 
 const exportSheet = object({
@@ -56,7 +82,12 @@ const exportSheet = object({
 });
 export type ExportSheet = Infer<typeof exportSheet>;
 
-const upload = { method: 'POST', access: 'staff', body: bytes, bodyLimit: IMPORT_LIMITS.bytes } as const;
+const upload = {
+  method: 'POST',
+  access: 'staff',
+  body: bytes,
+  bodyLimit: IMPORT_LIMITS.bytes,
+} as const;
 
 export const spreadsheetEndpoints = defineEndpoints({
   previewImport: {
@@ -70,7 +101,8 @@ export const spreadsheetEndpoints = defineEndpoints({
   applyImport: {
     ...upload,
     path: '/staff/imports',
-    summary: 'Import products or people, all or nothing; refused if it would do other than was seen',
+    summary:
+      'Import products or people, all or nothing; refused if it would do other than was seen',
     query: object({ ...optionsShape, seen: optional(text(200)) }),
     answer: counts,
   },

@@ -27,9 +27,12 @@ export default function ProductsPage() {
       about="Stock is what is for sale beyond the baskets' default contents."
       help="products"
       actions={
-<><ImportButton kind="products" /><Button leftSection={<Plus />} onClick={() => setDialog({ name: 'add' })}>
-          Add product
-        </Button></>
+        <>
+          <ImportButton kind="products" />
+          <Button leftSection={<Plus />} onClick={() => setDialog({ name: 'add' })}>
+            Add product
+          </Button>
+        </>
       }
     >
       <Loaded query={categories}>

@@ -6,7 +6,10 @@ export type Choices = Omit<ImportOptions, 'kind'>;
 
 /** A grower sends the same layout every week, so the choices that it needed are kept in this browser. */
 export function useEarlierChoices(kind: ImportKind, preview: ImportPreview | undefined) {
-  const [byLayout, store] = useLocalStorage<Record<string, Choices>>({ key: `food-basket:import-${kind}`, defaultValue: {} });
+  const [byLayout, store] = useLocalStorage<Record<string, Choices>>({
+    key: `food-basket:import-${kind}`,
+    defaultValue: {},
+  });
   const layout = JSON.stringify(preview?.columns.map(({ header }) => header) ?? []);
   return {
     earlier: byLayout[layout],

@@ -23,14 +23,21 @@ const EXAMPLES = {
   people: 'E-mail\tName\tPickup point\nana@example.org\tAna\tMarket hall',
 };
 
-export function ChooseSource({ kind, onChosen }: { kind: ImportKind; onChosen: (source: Source) => void }) {
+export function ChooseSource({
+  kind,
+  onChosen,
+}: {
+  kind: ImportKind;
+  onChosen: (source: Source) => void;
+}) {
   const [isOver, setOver] = useState(false);
   const [cells, setCells] = useState('');
   const [problem, setProblem] = useState('');
 
   function take(file: File | null | undefined) {
     if (!file) return;
-    if (file.size > IMPORT_LIMITS.bytes) return setProblem(`${file.name} is larger than ${LIMIT}. Save just the list, as CSV.`);
+    if (file.size > IMPORT_LIMITS.bytes)
+      return setProblem(`${file.name} is larger than ${LIMIT}. Save just the list, as CSV.`);
     file.arrayBuffer().then(
       (buffer) => onChosen({ id: uuid(), name: file.name, bytes: new Uint8Array(buffer) }),
       (error) => setProblem(messageOf(error)),
@@ -63,7 +70,11 @@ export function ChooseSource({ kind, onChosen }: { kind: ImportKind; onChosen: (
               icon={FileSpreadsheet}
               title="Drop it here"
               action={
-                <FileButton onChange={take} accept=".csv,.tsv,.txt,.xlsx,.ods,.xls" inputProps={{ 'aria-label': 'File to import' }}>
+                <FileButton
+                  onChange={take}
+                  accept=".csv,.tsv,.txt,.xlsx,.ods,.xls"
+                  inputProps={{ 'aria-label': 'File to import' }}
+                >
                   {(props) => <Button {...props}>Choose a file</Button>}
                 </FileButton>
               }
@@ -89,7 +100,12 @@ export function ChooseSource({ kind, onChosen }: { kind: ImportKind; onChosen: (
               takeCells(text);
             }}
           />
-          <Button variant="default" ml="auto" disabled={!cells.trim()} onClick={() => takeCells(cells)}>
+          <Button
+            variant="default"
+            ml="auto"
+            disabled={!cells.trim()}
+            onClick={() => takeCells(cells)}
+          >
             Preview
           </Button>
         </Section>

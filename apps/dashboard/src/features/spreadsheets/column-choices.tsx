@@ -1,4 +1,9 @@
-import { fieldsOf, IMPORT_FIELDS, type ImportKind, type ImportPreview } from '@food-basket/api/staff';
+import {
+  fieldsOf,
+  IMPORT_FIELDS,
+  type ImportKind,
+  type ImportPreview,
+} from '@food-basket/api/staff';
 import { Button, NativeSelect, SimpleGrid } from '@mantine/core';
 import { useState } from 'react';
 import { count } from '../../data/words.ts';
@@ -30,7 +35,12 @@ export function ColumnChoices({ kind, preview, choices, earlier, setChoices }: P
       actions={
         <>
           {sheets.length > 1 && (
-            <NativeSelect aria-label="Sheet" data={sheets} value={choices.sheet ?? sheet} onChange={({ currentTarget: { value } }) => setChoices(() => ({ sheet: value }))} />
+            <NativeSelect
+              aria-label="Sheet"
+              data={sheets}
+              value={choices.sheet ?? sheet}
+              onChange={({ currentTarget: { value } }) => setChoices(() => ({ sheet: value }))}
+            />
           )}
           {earlier && !hasChosen && (
             <Button variant="default" onClick={() => change(earlier)}>
@@ -46,7 +56,14 @@ export function ColumnChoices({ kind, preview, choices, earlier, setChoices }: P
       {isOpen && (
         <SimpleGrid cols={{ base: 1, xs: 2, md: 4, lg: 5 }} verticalSpacing="sm">
           {fieldsOf(kind).map((field) => (
-            <FieldSource key={field} field={field} label={labels[field] ?? field} columns={columns} choices={choices} onChange={change} />
+            <FieldSource
+              key={field}
+              field={field}
+              label={labels[field] ?? field}
+              columns={columns}
+              choices={choices}
+              onChange={change}
+            />
           ))}
         </SimpleGrid>
       )}

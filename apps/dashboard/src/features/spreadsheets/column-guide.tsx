@@ -7,11 +7,13 @@ import { Section } from '../../ui/section.tsx';
 const GUIDES = {
   products: {
     needed: ['name', 'price'],
-    about: 'A new product needs only a name and a price. A row updates the product with its code, or else with its name and unit.',
+    about:
+      'A new product needs only a name and a price. A row updates the product with its code, or else with its name and unit.',
   },
   people: {
     needed: ['email', 'name'],
-    about: 'A new person needs only an e-mail and a name. A row updates the person with its e-mail. Nobody is sent anything.',
+    about:
+      'A new person needs only an e-mail and a name. A row updates the person with its e-mail. Nobody is sent anything.',
   },
 };
 

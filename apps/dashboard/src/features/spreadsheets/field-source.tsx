@@ -17,8 +17,10 @@ const FIXED = '\n';
 /** Where one field comes from: a column, one value for every row, or nowhere. */
 export function FieldSource({ field, label, columns, choices, onChange }: Props) {
   const fixed = choices[`set.${field}`];
-  const header = choices[`map.${field}`] ?? columns.find(({ fields }) => fields.includes(field))?.header ?? '';
-  const choose = (map: string, set?: string) => onChange({ [`map.${field}`]: map, [`set.${field}`]: set });
+  const header =
+    choices[`map.${field}`] ?? columns.find(({ fields }) => fields.includes(field))?.header ?? '';
+  const choose = (map: string, set?: string) =>
+    onChange({ [`map.${field}`]: map, [`set.${field}`]: set });
   const setFixed = useDebouncedCallback((value: string) => choose('', value), 500);
 
   return (
@@ -26,7 +28,9 @@ export function FieldSource({ field, label, columns, choices, onChange }: Props)
       <NativeSelect
         label={label}
         description={columns.find((column) => column.header === header)?.examples.join(' · ')}
-        descriptionProps={{ style: { overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'nowrap' } }}
+        descriptionProps={{
+          style: { overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'nowrap' },
+        }}
         data={[
           { value: '', label: 'Leave out' },
           { value: FIXED, label: 'The same in every row…' },
@@ -34,7 +38,9 @@ export function FieldSource({ field, label, columns, choices, onChange }: Props)
         ]}
         styles={{ input: header || fixed !== undefined ? { background: 'var(--pale-leaf)' } : {} }}
         value={fixed === undefined ? header : FIXED}
-        onChange={({ currentTarget: { value } }) => (value === FIXED ? choose('', '') : choose(value))}
+        onChange={({ currentTarget: { value } }) =>
+          value === FIXED ? choose('', '') : choose(value)
+        }
       />
       {fixed !== undefined && (
         <TextInput

@@ -4,13 +4,22 @@ import { useInterval } from '@mantine/hooks';
 import { useState } from 'react';
 import { call } from '../../data/client.ts';
 
-const STEPS = { reading: 'Reading the file', checking: 'Checking the rows', storing: 'Storing', baskets: 'Making baskets' };
+const STEPS = {
+  reading: 'Reading the file',
+  checking: 'Checking the rows',
+  storing: 'Storing',
+  baskets: 'Making baskets',
+};
 
 /** Mount it while a preview or an import is under way. */
 export function ImportProgress() {
   const [{ step, percent }, setProgress] = useState<Progressed>({ step: 'reading', percent: 0 });
   // The import's own request reports a failure.
-  const ask = () => call('getImportProgress', {}).then(({ progress }) => progress && setProgress(progress), () => {});
+  const ask = () =>
+    call('getImportProgress', {}).then(
+      ({ progress }) => progress && setProgress(progress),
+      () => {},
+    );
   useInterval(ask, 400, { autoInvoke: true });
   return (
     <Stack gap={4} role="status">

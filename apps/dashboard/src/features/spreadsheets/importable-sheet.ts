@@ -7,6 +7,9 @@ export function importableSheet(kind: ImportKind) {
   return async (shown: readonly { id: string }[]): Promise<Sheet> => {
     const { columns, rows, ids } = await call('getExport', { query: { kind } });
     const byId = new Map(ids.map((id, index) => [id, rows[index]]));
-    return { columns, rows: shown.map(({ id }) => byId.get(id)).filter((row) => row !== undefined) };
+    return {
+      columns,
+      rows: shown.map(({ id }) => byId.get(id)).filter((row) => row !== undefined),
+    };
   };
 }

@@ -30,7 +30,8 @@ export function Imported({ kind, counts, onAgain }: Props) {
           </Group>
         }
       >
-        {number(counts.added)} added, {number(counts.changed)} changed, {number(counts.unchanged)} unchanged.
+        {number(counts.added)} added, {number(counts.changed)} changed, {number(counts.unchanged)}{' '}
+        unchanged.
         {canInvite && ' Nobody has been invited yet.'}
       </Empty>
     </Card>

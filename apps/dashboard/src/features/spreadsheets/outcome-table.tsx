@@ -25,7 +25,9 @@ const columns: Column<RowOutcome>[] = [
     value: ({ details }) => details.join('; '),
     cell: ({ outcome, details }) => (
       <Stack gap={0} py={4} style={{ whiteSpace: 'normal', overflowWrap: 'anywhere' }}>
-        {outcome === 'added' ? details.join(' · ') : details.map((detail) => <span key={detail}>{detail}</span>)}
+        {outcome === 'added'
+          ? details.join(' · ')
+          : details.map((detail) => <span key={detail}>{detail}</span>)}
       </Stack>
     ),
     minWidth: 320,
@@ -35,20 +37,32 @@ const columns: Column<RowOutcome>[] = [
 /** Refusals come first and changes next, since those are what must be read. */
 export function OutcomeTable({ rows }: { rows: RowOutcome[] }) {
   const [chosen, setChosen] = useState('all');
-  const present = (Object.keys(OUTCOMES) as Outcome[]).filter((outcome) => rows.some((row) => row.outcome === outcome));
+  const present = (Object.keys(OUTCOMES) as Outcome[]).filter((outcome) =>
+    rows.some((row) => row.outcome === outcome),
+  );
   const view = present.find((outcome) => outcome === chosen) ?? 'all';
   const shown = useMemo(
-    () => Object.keys(OUTCOMES).flatMap((outcome) => (view === 'all' || view === outcome ? rows.filter((row) => row.outcome === outcome) : [])),
+    () =>
+      Object.keys(OUTCOMES).flatMap((outcome) =>
+        view === 'all' || view === outcome ? rows.filter((row) => row.outcome === outcome) : [],
+      ),
     [rows, view],
   );
-  const views = [{ value: 'all', label: 'All' }, ...present.map((value) => ({ value, label: OUTCOMES[value].label }))];
+  const views = [
+    { value: 'all', label: 'All' },
+    ...present.map((value) => ({ value, label: OUTCOMES[value].label })),
+  ];
   return (
     <DataTable
       name="Import preview"
       rows={shown}
       columns={columns}
       rowKey={({ row }) => String(row)}
-      toolbar={present.length > 1 && <SegmentedControl aria-label="Show" data={views} value={view} onChange={setChosen} />}
+      toolbar={
+        present.length > 1 && (
+          <SegmentedControl aria-label="Show" data={views} value={view} onChange={setChosen} />
+        )
+      }
     />
   );
 }

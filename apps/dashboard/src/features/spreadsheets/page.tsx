@@ -12,7 +12,15 @@ const KINDS = [
   { value: 'people', label: 'People' },
 ];
 
-function Steps({ kind, source, setSource }: { kind: ImportKind; source: Source | null; setSource: (source: Source | null) => void }) {
+function Steps({
+  kind,
+  source,
+  setSource,
+}: {
+  kind: ImportKind;
+  source: Source | null;
+  setSource: (source: Source | null) => void;
+}) {
   const [counts, setCounts] = useState<ImportCounts | null>(null);
   if (counts) return <Imported kind={kind} counts={counts} onAgain={() => setCounts(null)} />;
   if (!source) return <ChooseSource kind={kind} onChosen={setSource} />;
@@ -39,7 +47,14 @@ export default function ImportPage() {
       title="Import"
       about="Add and update from a spreadsheet. You see every change before anything is stored."
       help="spreadsheets"
-      actions={<SegmentedControl aria-label="What to import" data={KINDS} value={kind} onChange={(value) => setAddress({ kind: value }, { replace: true })} />}
+      actions={
+        <SegmentedControl
+          aria-label="What to import"
+          data={KINDS}
+          value={kind}
+          onChange={(value) => setAddress({ kind: value }, { replace: true })}
+        />
+      }
     >
       <Steps key={kind} kind={kind} source={source} setSource={setSource} />
     </Page>

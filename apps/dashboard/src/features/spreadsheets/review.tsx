@@ -22,7 +22,8 @@ interface Props {
   onImported: (counts: ImportCounts) => void;
 }
 
-const UNANSWERED = 'No answer came, so the import may still have gone through. The preview shows what is left to do.';
+const UNANSWERED =
+  'No answer came, so the import may still have gone through. The preview shows what is left to do.';
 
 function Findings({ preview: { problems, counts, notes, rows } }: { preview: ImportPreview }) {
   if (problems.length > 0) return <Problem>{problems.join(' ')} Match them under Columns.</Problem>;
@@ -31,7 +32,8 @@ function Findings({ preview: { problems, counts, notes, rows } }: { preview: Imp
       <CountFigures counts={counts} />
       {counts.refused > 0 && (
         <Problem>
-          {count(counts.refused, 'row is', 'rows are')} refused, so nothing can be imported yet. Mend the spreadsheet, then choose it again.
+          {count(counts.refused, 'row is', 'rows are')} refused, so nothing can be imported yet.
+          Mend the spreadsheet, then choose it again.
         </Problem>
       )}
       {rows.length === 0 && <Text>There is nothing to change.</Text>}
@@ -51,7 +53,12 @@ export function Review({ kind, source, onCancel, onImported }: Props) {
   const [failure, setFailure] = useState('');
   const query = { kind, ...choices };
   // Never read again unasked: the import is held to what the person saw.
-  const { data: preview, error, isValidating, mutate } = useSWRImmutable(
+  const {
+    data: preview,
+    error,
+    isValidating,
+    mutate,
+  } = useSWRImmutable(
     ['previewImport', source.id, query],
     () => call('previewImport', { query, body: source.bytes }),
     { keepPreviousData: true, shouldRetryOnError: false },
@@ -76,7 +83,7 @@ export function Review({ kind, source, onCancel, onImported }: Props) {
     <>
       <Section
         title={source.name}
-        about={isValidating && preview ? "Checking again…" : "Nothing is stored until you import."}
+        about={isValidating && preview ? 'Checking again…' : 'Nothing is stored until you import.'}
         actions={
           <>
             <Button variant="default" disabled={pending} onClick={onCancel}>
@@ -92,7 +99,15 @@ export function Review({ kind, source, onCancel, onImported }: Props) {
         {error ? <Problem>{messageOf(error)}</Problem> : preview && <Findings preview={preview} />}
         {(pending || (isValidating && !preview)) && <ImportProgress />}
       </Section>
-      {preview && <ColumnChoices kind={kind} preview={preview} choices={choices} earlier={earlier} setChoices={setChoices} />}
+      {preview && (
+        <ColumnChoices
+          kind={kind}
+          preview={preview}
+          choices={choices}
+          earlier={earlier}
+          setChoices={setChoices}
+        />
+      )}
       {preview && !error && preview.rows.length > 0 && <OutcomeTable rows={preview.rows} />}
     </>
   );

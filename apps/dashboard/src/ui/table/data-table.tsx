@@ -1,16 +1,16 @@
 import type { Sheet } from '@food-basket/sheets';
-import { useFormat } from '../../data/coop.tsx';
-import { ExportMenu } from '../export-menu.tsx';
-import { toSheet } from './to-sheet.ts';
 import { Card, Group, Text } from '@mantine/core';
 import { type ReactNode, useEffect } from 'react';
+import { useFormat } from '../../data/coop.tsx';
 import type { Paging } from '../../data/use-paged-list.ts';
 import { count } from '../../data/words.ts';
+import { ExportMenu } from '../export-menu.tsx';
 import { Empty } from '../states.tsx';
 import type { Column } from './column.ts';
 import classes from './table.module.css';
 import { TableHead } from './table-head.tsx';
 import { TableRow } from './table-row.tsx';
+import { toSheet } from './to-sheet.ts';
 import { useSortedRows } from './use-sorted-rows.ts';
 import { useVisibleRows } from './use-visible-rows.ts';
 

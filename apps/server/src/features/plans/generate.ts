@@ -3,8 +3,8 @@ import { weekOf } from '@food-basket/rules';
 import { type Context, read, write } from '../../context.ts';
 import { chunks, insertAll } from '../../db/bulk.ts';
 import { newId } from '../../db/ids.ts';
-import type { Progress } from '../../worker/tasks.ts';
 import type { Services } from '../../services.ts';
+import type { Progress } from '../../worker/tasks.ts';
 import { skipAwayBaskets } from '../baskets/away.ts';
 import { cancelBaskets } from '../baskets/cancel-baskets.ts';
 import { followClosures } from '../baskets/follow-closures.ts';
@@ -57,7 +57,10 @@ export async function generateAllBaskets(services: Services, onProgress?: Progre
     tx.selectFrom('membership').select('member_id').distinct().execute(),
   );
   const compare = await read(services, prepareComparison);
-  const groups = chunks(members.map((row) => row.member_id), MEMBERS_PER_TRANSACTION);
+  const groups = chunks(
+    members.map((row) => row.member_id),
+    MEMBERS_PER_TRANSACTION,
+  );
   for (const [done, ids] of groups.entries()) {
     onProgress?.(done, groups.length);
     if (Object.values(await compare(ids)).some((baskets) => baskets.length > 0))

@@ -13,7 +13,10 @@ export interface Table {
 type IsKnown = (header: string) => boolean;
 
 const best = <T>(items: T[], score: (item: T) => number) =>
-  items.reduce<T | undefined>((top, item) => (top && score(top) >= score(item) ? top : item), undefined);
+  items.reduce<T | undefined>(
+    (top, item) => (top && score(top) >= score(item) ? top : item),
+    undefined,
+  );
 
 /** The row with the most known names; with fewer than two, the first that is too wide to be a title. */
 function findHeader(grid: Grid, isKnown: IsKnown) {
@@ -29,8 +32,11 @@ function findHeader(grid: Grid, isKnown: IsKnown) {
 
 /** Finds the list in a file: its sheet or separator, its header, and the rows below. */
 export function findTable(grids: Grid[], sheet: string | undefined, isKnown: IsKnown): Table {
-  const offered = sheet ? grids.filter((grid) => grid.sheet.toLowerCase() === sheet.toLowerCase()) : grids;
-  if (sheet && offered.length === 0) throw new Refusal('invalid', `The file has no sheet ${quoted(sheet)}`);
+  const offered = sheet
+    ? grids.filter((grid) => grid.sheet.toLowerCase() === sheet.toLowerCase())
+    : grids;
+  if (sheet && offered.length === 0)
+    throw new Refusal('invalid', `The file has no sheet ${quoted(sheet)}`);
   const found = best(
     offered.flatMap((grid) => findHeader(grid, isKnown) ?? []),
     ({ known, width }) => known * 1000 + width,
@@ -52,15 +58,25 @@ export interface Column {
 }
 
 export function letterOf(index: number): string {
-  return (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
+  return (
+    (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : '') +
+    String.fromCharCode(65 + (index % 26))
+  );
 }
 
 /** Those that hold anything. */
 export function columnsOf({ header, lines }: Table): Column[] {
   const width = Math.max(...[header, ...lines].map(({ cells }) => cells.findLastIndex(textOf) + 1));
-  const titles = Array.from({ length: width }, (_, index) => oneLine(textOf(header.cells[index]).slice(0, 200).toWellFormed()));
+  const titles = Array.from({ length: width }, (_, index) =>
+    oneLine(textOf(header.cells[index]).slice(0, 200).toWellFormed()),
+  );
   return titles.flatMap((title, index) => {
-    const examples = lines.values().map(({ cells }) => textOf(cells[index]).slice(0, 60)).filter(Boolean).take(3).toArray();
+    const examples = lines
+      .values()
+      .map(({ cells }) => textOf(cells[index]).slice(0, 60))
+      .filter(Boolean)
+      .take(3)
+      .toArray();
     if (!title && examples.length === 0) return [];
     const isRepeated = titles.indexOf(title) !== titles.lastIndexOf(title);
     const name = isRepeated ? `${title} (${letterOf(index)})` : title;

@@ -19,5 +19,9 @@ export interface Importer<Values, Changes> {
   /** The fields to ask for, when those that have a source cannot tell one record from another. */
   missing(has: (field: keyof Values) => boolean): string[];
   /** Compares the rows with what is stored, and writes nothing. */
-  plan(context: Context, sheet: ReadSheet<Values>, outcomes: Outcomes): Promise<{ changes: Changes; notes: string[] }>;
+  plan(
+    context: Context,
+    sheet: ReadSheet<Values>,
+    outcomes: Outcomes,
+  ): Promise<{ changes: Changes; notes: string[] }>;
 }

@@ -9,7 +9,8 @@ export type Source = Column | { fixed: string };
 
 /** `Price (€)` is the price, but `Price (net)` is for the person to decide. */
 export function headerKey(title: string): string {
-  const [, name = title, unit = ''] = /^(.{1,60}?)(?: in)?[ _([]+([^ _([\])]+)[\])]?$/.exec(title) ?? [];
+  const [, name = title, unit = ''] =
+    /^(.{1,60}?)(?: in)?[ _([]+([^ _([\])]+)[\])]?$/.exec(title) ?? [];
   return wordKey(unit && currencyOf(unit) === unit ? name : title);
 }
 
@@ -39,7 +40,10 @@ export function matchColumns(
     if (fixed && chosen) problems.push(`Give ${field} a column or a fixed value, not both.`);
     else if (fixed) sources.set(field, { fixed });
     else if (column) sources.set(field, column);
-    else if (chosen) problems.push(`There is no column ${quoted(chosen)} for ${field}. The columns are ${listed(columns.map(({ header }) => header))}.`);
+    else if (chosen)
+      problems.push(
+        `There is no column ${quoted(chosen)} for ${field}. The columns are ${listed(columns.map(({ header }) => header))}.`,
+      );
   }
 
   const free = columns.filter((column) => !sources.values().some((source) => source === column));
@@ -50,7 +54,10 @@ export function matchColumns(
     const [column, ...others] = own.length > 0 ? own : usual;
     if (!column) continue;
     if (others.length === 0) sources.set(field, column);
-    else problems.push(`The columns ${listed([column, ...others].map(({ header }) => header))} could each be ${field}. Choose one.`);
+    else
+      problems.push(
+        `The columns ${listed([column, ...others].map(({ header }) => header))} could each be ${field}. Choose one.`,
+      );
   }
   return { sources, problems };
 }

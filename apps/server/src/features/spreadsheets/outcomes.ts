@@ -26,8 +26,15 @@ export function createOutcomes() {
     },
     refuse: (row: number, label: string, faults: string[]) => record('refused', row, label, faults),
     add(row: number, label: string, shown: Shown, fields: string[]) {
-      const values = Object.entries(shown).filter(([field, value]) => fields.includes(field) && value && value !== label);
-      record('added', row, label, values.map(([field, value]) => `${field}: ${value}`));
+      const values = Object.entries(shown).filter(
+        ([field, value]) => fields.includes(field) && value && value !== label,
+      );
+      record(
+        'added',
+        row,
+        label,
+        values.map(([field, value]) => `${field}: ${value}`),
+      );
     },
     /** Tells whether anything differs. */
     compare(row: number, label: string, before: Shown, after: Shown): boolean {
@@ -45,7 +52,9 @@ export type Outcomes = ReturnType<typeof createOutcomes>;
 
 /** The file's text, unless it is missing or differs from the stored one only in spaces. */
 export const textOr = (given: string | undefined, stored: string) =>
-  given === undefined || given === stored || given === tidy(stored) || given === oneLine(stored) ? stored : given;
+  given === undefined || given === stored || given === tidy(stored) || given === oneLine(stored)
+    ? stored
+    : given;
 
 const LISTED = 20;
 

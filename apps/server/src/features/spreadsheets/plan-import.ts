@@ -40,7 +40,11 @@ async function planWith<Values, Changes>(
   const fields = fieldsOf(options.kind);
   const chosen = new Set(fields.map((field) => wordKey(options[`map.${field}`] ?? '')));
   const grids = await readFile(file);
-  const found = findTable(grids, options.sheet, (title) => importer.headers.has(headerKey(title)) || chosen.has(wordKey(title)));
+  const found = findTable(
+    grids,
+    options.sheet,
+    (title) => importer.headers.has(headerKey(title)) || chosen.has(wordKey(title)),
+  );
   // A list that was laid out for printing repeats its header on each page.
   const headerTexts = textsOf(found.header);
   const table = { ...found, lines: found.lines.filter((line) => textsOf(line) !== headerTexts) };
@@ -49,14 +53,26 @@ async function planWith<Values, Changes>(
 
   const missing = importer.missing((field) => sources.has(field as never));
   if (problems.length === 0 && missing.length > 0) {
-    problems.push(`No column was found for ${missing.join(' and ')}. The columns are ${listed(columns.map(({ header }) => header))}.`);
+    problems.push(
+      `No column was found for ${missing.join(' and ')}. The columns are ${listed(columns.map(({ header }) => header))}.`,
+    );
   }
-  const { rows, problems: fixedProblems } = readRows(table, problems.length > 0 ? new Map() : sources, importer.readers, progress);
+  const { rows, problems: fixedProblems } = readRows(
+    table,
+    problems.length > 0 ? new Map() : sources,
+    importer.readers,
+    progress,
+  );
   problems.push(...fixedProblems);
 
   const mark = newId();
   const outcomes = createOutcomes();
-  const plan = problems.length > 0 ? undefined : await read(services, (context) => importer.plan(context, { table, sources, rows }, outcomes));
+  const plan =
+    problems.length > 0
+      ? undefined
+      : await read(services, (context) =>
+          importer.plan(context, { table, sources, rows }, outcomes),
+        );
 
   const sheets = [...new Set(grids.map(({ sheet }) => sheet))].filter(Boolean);
   const mapped = columns.map((column) => ({
@@ -66,8 +82,10 @@ async function planWith<Values, Changes>(
   }));
   const unused = mapped.filter((column) => column.fields.length === 0).map(({ header }) => header);
   const notes = [
-    sheets.length > 1 && `Only the sheet ${quoted(table.grid.sheet)} is read, of ${listed(sheets)}.`,
-    table.header.row > 1 && `The header is row ${table.header.row}. What lies above it is left out.`,
+    sheets.length > 1 &&
+      `Only the sheet ${quoted(table.grid.sheet)} is read, of ${listed(sheets)}.`,
+    table.header.row > 1 &&
+      `The header is row ${table.header.row}. What lies above it is left out.`,
     plan && unused.length > 0 && `Columns that are left out: ${listed(unused)}.`,
     ...(plan?.notes ?? []),
   ].filter((note) => typeof note === 'string');
@@ -75,13 +93,26 @@ async function planWith<Values, Changes>(
   const { counts } = outcomes;
   const seen = `${mark}.${digest(JSON.stringify([outcomes.rows, notes]))}`;
   return {
-    preview: { sheets, sheet: table.grid.sheet, columns: mapped, problems, notes, counts, rows: outcomes.rows, seen },
+    preview: {
+      sheets,
+      sheet: table.grid.sheet,
+      columns: mapped,
+      problems,
+      notes,
+      counts,
+      rows: outcomes.rows,
+      seen,
+    },
     ...(plan && counts.refused === 0 && { changes: plan.changes }),
   };
 }
 
 /** Reads a file and works out what importing it would change. It writes nothing. */
-export function planImport(services: Services, input: ImportInput, progress: Progress): Promise<ImportPlan> {
+export function planImport(
+  services: Services,
+  input: ImportInput,
+  progress: Progress,
+): Promise<ImportPlan> {
   return input.options.kind === 'products'
     ? planWith(productImporter, services, input, progress)
     : planWith(peopleImporter, services, input, progress);

@@ -18,7 +18,8 @@ const SPREADSHEET_ERROR = /^(#(N\/A|NV|[A-Z¡¿/0]+[!?])|#{3,}|Err:\d{3})$/;
 
 function damageTo(text: string): Unreadable | undefined {
   if (SPREADSHEET_ERROR.test(text)) return new Unreadable('is a spreadsheet’s error, not a value');
-  if (/[\ufffd]|[^\P{Cc}\n]/u.test(text)) return new Unreadable('holds a damaged character. Type it again');
+  if (/[\ufffd]|[^\P{Cc}\n]/u.test(text))
+    return new Unreadable('holds a damaged character. Type it again');
   return undefined;
 }
 
@@ -26,7 +27,8 @@ function damageTo(text: string): Unreadable | undefined {
 function overflows({ grid, header, lines }: Table): (line: Line) => boolean {
   if (!grid.separator) return () => false;
   const width = header.cells.length;
-  const allEndInSeparator = lines.length > 1 && lines.every(({ cells }) => cells.length === width + 1);
+  const allEndInSeparator =
+    lines.length > 1 && lines.every(({ cells }) => cells.length === width + 1);
   return ({ cells }) => cells.length > width && !(allEndInSeparator && cells[width] === '');
 }
 
@@ -36,14 +38,22 @@ export function readRows<Values>(
   readers: Readers<Values>,
   onField: (done: number, total: number) => void,
 ): { rows: Row<Values>[]; problems: string[] } {
-  const rows = table.lines.map(({ row }): Row<Values> => ({ row, values: {}, unread: [], faults: [] }));
+  const rows = table.lines.map(
+    ({ row }): Row<Values> => ({ row, values: {}, unread: [], faults: [] }),
+  );
   const problems: string[] = [];
 
   for (const [done, [name, source]] of [...sources].entries()) {
     const field = name as keyof Values;
-    const cells: Cell[] = table.lines.map((line) => ('fixed' in source ? source.fixed : (line.cells[source.index] ?? '')));
+    const cells: Cell[] = table.lines.map((line) =>
+      'fixed' in source ? source.fixed : (line.cells[source.index] ?? ''),
+    );
     const read = readers[field](cells);
-    const values = new Map([...new Set(cells)].filter(Boolean).map((cell) => [cell, damageTo(textOf(cell)) ?? read(cell)]));
+    const values = new Map(
+      [...new Set(cells)]
+        .filter(Boolean)
+        .map((cell) => [cell, damageTo(textOf(cell)) ?? read(cell)]),
+    );
 
     for (const [index, row] of rows.entries()) {
       const value = values.get(cells[index] ?? '');

@@ -8,13 +8,19 @@ import { applyImport, prepareImport, type Report } from './run-import.ts';
 const underWay = new Map<string, ImportProgress>();
 
 function reporting<T>(accountId: string, work: (report: Report) => Promise<T>): Promise<T> {
-  return work((progress) => underWay.set(accountId, progress)).finally(() => underWay.delete(accountId));
+  return work((progress) => underWay.set(accountId, progress)).finally(() =>
+    underWay.delete(accountId),
+  );
 }
 
 export const spreadsheetRoutes = {
   previewImport: {
     direct: ({ services, caller, body, query }) =>
-      reporting(caller.user.id, async (report) => (await prepareImport(services, { file: body, options: query }, report)).preview),
+      reporting(
+        caller.user.id,
+        async (report) =>
+          (await prepareImport(services, { file: body, options: query }, report)).preview,
+      ),
   },
   applyImport: {
     direct: ({ services, caller, body, query: { seen, ...options }, write }) =>
@@ -23,6 +29,11 @@ export const spreadsheetRoutes = {
         return applyImport(services, plan, { write, report, seen });
       }),
   },
-  getImportProgress: async (_context, { caller }) => ({ progress: underWay.get(caller.user.id) ?? null }),
-  getExport: (context, { query }) => (query.kind === 'products' ? exportProducts(context) : exportPeople(context, { withStaff: true })),
+  getImportProgress: async (_context, { caller }) => ({
+    progress: underWay.get(caller.user.id) ?? null,
+  }),
+  getExport: (context, { query }) =>
+    query.kind === 'products'
+      ? exportProducts(context)
+      : exportPeople(context, { withStaff: true }),
 } satisfies Routes;

@@ -1,5 +1,10 @@
 import { Refusal } from '@food-basket/api';
-import { IMPORT_LIMITS, type ImportCounts, type ImportPreview, type ImportProgress } from '@food-basket/api/staff';
+import {
+  IMPORT_LIMITS,
+  type ImportCounts,
+  type ImportPreview,
+  type ImportProgress,
+} from '@food-basket/api/staff';
 import type { Context } from '../../context.ts';
 import { codeOf } from '../../faults.ts';
 import type { Services } from '../../services.ts';
@@ -19,28 +24,42 @@ const REFUSALS_SHOWN = 50;
 let lastReading: Promise<unknown> = Promise.resolve();
 
 export function requireSize(bytes: number): void {
-  if (bytes > IMPORT_LIMITS.bytes) throw new Refusal('too_large', `The file is larger than ${IMPORT_LIMITS.bytes / 2 ** 20} MB`);
+  if (bytes > IMPORT_LIMITS.bytes)
+    throw new Refusal('too_large', `The file is larger than ${IMPORT_LIMITS.bytes / 2 ** 20} MB`);
 }
 
 /** Reads one file at a time, so that several large ones cannot use up a small machine's memory. */
-export function prepareImport(services: Services, input: ImportInput, report: Report): Promise<ImportPlan> {
+export function prepareImport(
+  services: Services,
+  input: ImportInput,
+  report: Report,
+): Promise<ImportPlan> {
   report({ step: 'reading', percent: 0 });
-  const onProgress = (done: number, total: number) => report({ step: 'checking', percent: Math.floor((100 * done) / total) });
+  const onProgress = (done: number, total: number) =>
+    report({ step: 'checking', percent: Math.floor((100 * done) / total) });
   const reading = lastReading
     .then(() => runInWorker(services, 'planImport', input, onProgress, WORKER_LIMITS))
     .catch((error) => {
       if (!/^ERR_WORKER_(OUT_OF_MEMORY|TIMEOUT)$/.test(codeOf(error))) throw error;
       throw new Refusal('too_large', 'The file is too much to read. Save just the list, as CSV.');
     });
-  lastReading = reading.then(() => {}, () => {});
+  lastReading = reading.then(
+    () => {},
+    () => {},
+  );
   return reading;
 }
 
 /** One message with all that stands in the way. */
 export function refusalOf({ problems, rows, counts }: ImportPreview): Refusal {
   const refused = rows.filter((row) => row.outcome === 'refused').slice(0, REFUSALS_SHOWN);
-  const lines = ['Nothing was imported.', ...problems, ...refused.map(({ row, details }) => `Row ${row}: ${details.join(' ')}`)];
-  if (counts.refused > refused.length) lines.push(`${counts.refused - refused.length} more rows are refused.`);
+  const lines = [
+    'Nothing was imported.',
+    ...problems,
+    ...refused.map(({ row, details }) => `Row ${row}: ${details.join(' ')}`),
+  ];
+  if (counts.refused > refused.length)
+    lines.push(`${counts.refused - refused.length} more rows are refused.`);
   return new Refusal('invalid', lines.join('\n'));
 }
 
@@ -78,12 +97,16 @@ export async function applyImport(
       report({ step: 'storing', percent: Math.floor((100 * stored) / total) });
     });
     if (total === 0) return preview.counts;
-    await (changes.kind === 'products' ? storeProducts(context, changes, steps) : storePeople(context, changes, steps));
+    await (changes.kind === 'products'
+      ? storeProducts(context, changes, steps)
+      : storePeople(context, changes, steps));
     return preview.counts;
   });
 
   if (changes?.kind === 'people' && changes.memberships.length > 0) {
-    await generateAllBaskets(services, (done, total) => report({ step: 'baskets', percent: Math.floor((100 * done) / total) }));
+    await generateAllBaskets(services, (done, total) =>
+      report({ step: 'baskets', percent: Math.floor((100 * done) / total) }),
+    );
   }
   return counts;
 }

@@ -5,7 +5,10 @@ import { someOf } from './outcomes.ts';
 
 const STEP = 1000;
 
-export type InSteps = <T>(items: readonly T[], store: (some: T[]) => Promise<unknown>) => Promise<void>;
+export type InSteps = <T>(
+  items: readonly T[],
+  store: (some: T[]) => Promise<unknown>,
+) => Promise<void>;
 
 /** Stores a long list inside one transaction, and lets reads be answered between its steps. */
 export function inSteps(onStored: (count: number) => void): InSteps {
@@ -19,7 +22,10 @@ export function inSteps(onStored: (count: number) => void): InSteps {
 }
 
 export const changedMeanwhile = () =>
-  new Refusal('conflict', 'Something was changed since the preview, so nothing was imported. Look at the preview again.');
+  new Refusal(
+    'conflict',
+    'Something was changed since the preview, so nothing was imported. Look at the preview again.',
+  );
 
 export const stockMoved = (products: { id: string; name: string }[]) =>
   new Refusal(

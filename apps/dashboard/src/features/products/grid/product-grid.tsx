@@ -1,4 +1,3 @@
-import { importableSheet } from '../../spreadsheets/importable-sheet.ts';
 import type { Category, List } from '@food-basket/api';
 import type { StaffProduct } from '@food-basket/api/staff';
 import { Kbd, Text } from '@mantine/core';
@@ -8,6 +7,7 @@ import { useMemo } from 'react';
 import type { KeyedMutator } from 'swr';
 import { Empty } from '../../../ui/states.tsx';
 import { DataTable } from '../../../ui/table/data-table.tsx';
+import { importableSheet } from '../../spreadsheets/importable-sheet.ts';
 import { useProductFilters } from '../filters.tsx';
 import { gridColumns } from './columns.tsx';
 import { type Grid, GridContext } from './grid-context.ts';
@@ -46,7 +46,7 @@ export function ProductGrid({ products, categories, mutate, open }: Props) {
     <GridContext value={grid}>
       <div>
         <DataTable
- toSheet={importableSheet('products')}
+          toSheet={importableSheet('products')}
           name="Products"
           rows={rows}
           columns={columns}

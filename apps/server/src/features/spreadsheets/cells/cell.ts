@@ -37,6 +37,9 @@ export const cleanCell = (text: string) => text && tidy(unguard(text));
 const QUOTED_LENGTH = 60;
 
 export function quoted(text: string): string {
-  const shown = text.slice(0, QUOTED_LENGTH).toWellFormed().replace(/\p{Cc}/gu, ' ');
+  const shown = text
+    .slice(0, QUOTED_LENGTH)
+    .toWellFormed()
+    .replace(/\p{Cc}/gu, ' ');
   return `“${shown}${text.length > QUOTED_LENGTH ? '…' : ''}”`;
 }

@@ -21,7 +21,9 @@ const WEEKDAYS = namesOf('weekday').flat();
 /** 1 to 12, if the word starts the name of just one month. */
 function monthNamed(word: string): string | undefined {
   const months = new Set(
-    MONTHS.flatMap((names) => names.flatMap((name, index) => (name.startsWith(word) ? [index + 1] : []))),
+    MONTHS.flatMap((names) =>
+      names.flatMap((name, index) => (name.startsWith(word) ? [index + 1] : [])),
+    ),
   );
   return word.length >= 3 && months.size === 1 ? String([...months][0]) : undefined;
 }
@@ -33,7 +35,9 @@ function dateFrom(year = '', month = '', day = '') {
 
 /** With the day first, and with the month first. */
 function readBothWays(cell: Cell): Readings<string> {
-  const text = searchKey(textOf(cell).slice(0, 100)).replace(TIME, '').replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+  const text = searchKey(textOf(cell).slice(0, 100))
+    .replace(TIME, '')
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
   const only = (date?: string): Readings<string> => [date, date];
   const [a, b, c, ...moreNumbers] = text.match(/\d+/g) ?? [];
   const words: string[] = (text.match(/\p{L}+/gu) ?? []).filter((word) => !FILLERS.includes(word));

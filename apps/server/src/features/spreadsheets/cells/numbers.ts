@@ -46,16 +46,27 @@ export const price = scaled(
   MAX_PRICE_CENTS,
 );
 
-export const count = scaled(numbers((text) => text), 1, MAX_STOCK);
+export const count = scaled(
+  numbers((text) => text),
+  1,
+  MAX_STOCK,
+);
 
-const hundredths = scaled(numbers((text) => text.replace(/ ?%$/, '')), 100, 10_000);
+const hundredths = scaled(
+  numbers((text) => text.replace(/ ?%$/, '')),
+  100,
+  10_000,
+);
 
 /** In hundredths of a percent. */
 export const percentage: Reader<number> = (column) => {
   const read = hundredths(column);
   return (cell) => {
     const rate = read(cell);
-    if (rate instanceof Unreadable || rate === 0 || rate >= 100 || textOf(cell).endsWith('%')) return rate;
-    return new Unreadable(`could be read in two ways, as ${rate}% or as ${rate / 100}%. Write the one that you mean`);
+    if (rate instanceof Unreadable || rate === 0 || rate >= 100 || textOf(cell).endsWith('%'))
+      return rate;
+    return new Unreadable(
+      `could be read in two ways, as ${rate}% or as ${rate / 100}%. Write the one that you mean`,
+    );
   };
 };

@@ -15,7 +15,8 @@ export function eitherSpelling<T>(
     const readings = new Map([...new Set(column)].map((cell) => [cell, readBothWays(cell)]));
     const conventions = new Set<0 | 1>();
     for (const [first, second] of readings.values()) {
-      if ((first === undefined) !== (second === undefined)) conventions.add(first === undefined ? 1 : 0);
+      if ((first === undefined) !== (second === undefined))
+        conventions.add(first === undefined ? 1 : 0);
     }
     const [settled] = conventions.size === 1 ? conventions : [];
 
@@ -24,7 +25,9 @@ export function eitherSpelling<T>(
       if (first === undefined || second === undefined || first === second)
         return first ?? second ?? new Unreadable(ifNeither);
       if (settled !== undefined) return settled === 0 ? first : second;
-      return new Unreadable(`could be read in two ways, as ${first} or as ${second}, and no other cell in the column settles it. Write the one that you mean`);
+      return new Unreadable(
+        `could be read in two ways, as ${first} or as ${second}, and no other cell in the column settles it. Write the one that you mean`,
+      );
     };
   };
 }

@@ -20,7 +20,13 @@ export function text(schema: Schema<unknown>, prepare = oneLine): Reader<string>
   return () => (cell) => {
     const result = check(rule, prepare(textOf(cell)), { allErrors: false });
     if (!result.fields) return result.value;
-    return new Unreadable(Object.values(result.fields).join().replace(/^it (length must be less than or equal to)?/, (_, long) => (long ? 'must be at most' : '')));
+    return new Unreadable(
+      Object.values(result.fields)
+        .join()
+        .replace(/^it (length must be less than or equal to)?/, (_, long) =>
+          long ? 'must be at most' : '',
+        ),
+    );
   };
 }
 
@@ -30,18 +36,27 @@ export function digits(schema: Schema<unknown>): Reader<string> {
     const read = text(schema)(column);
     return (cell) =>
       /^\d([.,]\d+)?E\+\d+$/i.test(textOf(cell))
-        ? new Unreadable('was shortened by a spreadsheet. Format the column as text and enter it again')
+        ? new Unreadable(
+            'was shortened by a spreadsheet. Format the column as text and enter it again',
+          )
         : read(cell);
   };
 }
 
-export function oneOfWords<Meaning extends string>(words: Record<Meaning, string>, expected: string): Reader<Meaning> {
+export function oneOfWords<Meaning extends string>(
+  words: Record<Meaning, string>,
+  expected: string,
+): Reader<Meaning> {
   const meanings = vocabulary(words);
-  return () => (cell) => meanings.get(wordKey(textOf(cell))) ?? new Unreadable(`must be ${expected}`);
+  return () => (cell) =>
+    meanings.get(wordKey(textOf(cell))) ?? new Unreadable(`must be ${expected}`);
 }
 
 const answer = oneOfWords(
-  { yes: 'y true 1 x ✓ ✔ si oui ja j wahr vrai verdadero', no: 'n false 0 non nein falsch faux falso' },
+  {
+    yes: 'y true 1 x ✓ ✔ si oui ja j wahr vrai verdadero',
+    no: 'n false 0 non nein falsch faux falso',
+  },
   'yes or no',
 );
 
@@ -72,9 +87,13 @@ const ALLERGEN_WORDS = vocabulary<Allergen | 'none'>({
 });
 
 function readAllergens(cell: Cell): Allergen[] | Unreadable {
-  const words = textOf(cell).split(/[,;/|&\n]| and /i).map((word) => word.trim()).filter(Boolean);
+  const words = textOf(cell)
+    .split(/[,;/|&\n]| and /i)
+    .map((word) => word.trim())
+    .filter(Boolean);
   const named = words.map((word) => ALLERGEN_WORDS.get(wordKey(word)));
-  if (named.includes(undefined)) return new Unreadable(`must be none, or some of ${ALLERGENS.join(', ')}`);
+  if (named.includes(undefined))
+    return new Unreadable(`must be none, or some of ${ALLERGENS.join(', ')}`);
   return ALLERGENS.filter((allergen) => named.includes(allergen));
 }
 

@@ -25,12 +25,18 @@ export const LAST_ROW = 2 * IMPORT_LIMITS.rows + TOP_ROWS;
 export const filledCells = ({ cells }: Line) => cells.filter((cell) => textOf(cell) !== '');
 
 export function pastLimit(what: 'rows' | 'columns'): Refusal {
-  return new Refusal('too_large', `The file has more than ${IMPORT_LIMITS[what].toLocaleString('en')} ${what}. Split it, and import the parts one by one.`);
+  return new Refusal(
+    'too_large',
+    `The file has more than ${IMPORT_LIMITS[what].toLocaleString('en')} ${what}. Split it, and import the parts one by one.`,
+  );
 }
 
 export function toLines(rows: (Cell[] | undefined)[]): Line[] {
-  const lines = rows.flatMap((cells = [], index) => (cells.some(textOf) ? [{ row: index + 1, cells }] : []));
+  const lines = rows.flatMap((cells = [], index) =>
+    cells.some(textOf) ? [{ row: index + 1, cells }] : [],
+  );
   if (lines.some(({ row }) => row > LAST_ROW)) throw pastLimit('rows');
-  if (lines.some(({ cells }) => cells.findLastIndex(textOf) >= IMPORT_LIMITS.columns)) throw pastLimit('columns');
+  if (lines.some(({ cells }) => cells.findLastIndex(textOf) >= IMPORT_LIMITS.columns))
+    throw pastLimit('columns');
   return lines;
 }

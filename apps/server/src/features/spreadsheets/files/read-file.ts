@@ -13,7 +13,10 @@ async function readByType(file: Buffer): Promise<Grid[]> {
 }
 
 export const notASpreadsheet = () =>
-  new Refusal('invalid', 'This file cannot be read. It must be CSV, TSV, XLSX, ODS or XLS, with no password.');
+  new Refusal(
+    'invalid',
+    'This file cannot be read. It must be CSV, TSV, XLSX, ODS or XLS, with no password.',
+  );
 
 /** Goes by the bytes, since a file's name is often wrong. */
 export function readFile(file: Uint8Array): Promise<Grid[]> {

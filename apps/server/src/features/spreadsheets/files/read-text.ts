@@ -9,7 +9,11 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const TOP_LENGTH = 50_000;
 
-function split(text: string, delimiter: string, options: { to: number; skip_records_with_error?: true }) {
+function split(
+  text: string,
+  delimiter: string,
+  options: { to: number; skip_records_with_error?: true },
+) {
   const rows = parse(text, {
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -28,18 +32,26 @@ function splitAll(text: string, separator: string) {
     return toLines(rows);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new Refusal('invalid', `Row ${Number(error.records) + 1} opens a quotation mark and does not close it. Mend that cell and try again.`);
+    throw new Refusal(
+      'invalid',
+      `Row ${Number(error.records) + 1} opens a quotation mark and does not close it. Mend that cell and try again.`,
+    );
   }
 }
 
 /** The text under each separator. The one that shows the best header is the file's. */
 export function readText(file: Buffer): Grid[] {
-  const text = iconv.decode(file, String(chardet.detect(file, { includeEncodings: ENCODINGS, maxBytes: file.length }).encoding));
+  const text = iconv.decode(
+    file,
+    String(chardet.detect(file, { includeEncodings: ENCODINGS, maxBytes: file.length }).encoding),
+  );
   const top = text.slice(0, TOP_LENGTH);
   return SEPARATORS.map((separator) => ({
     sheet: '',
     separator,
-    top: split(top, separator, { to: TOP_ROWS, skip_records_with_error: true }).map((cells, index) => ({ row: index + 1, cells })),
+    top: split(top, separator, { to: TOP_ROWS, skip_records_with_error: true }).map(
+      (cells, index) => ({ row: index + 1, cells }),
+    ),
     readAll: () => splitAll(text, separator),
   }));
 }

@@ -13,7 +13,9 @@ function numberCell(number: number, format: string, date1904: boolean): Cell {
   if (pattern.includes('%')) return { text: `${exact(number * 100)}%`, number: number * 100 };
   // Zeros that pad a code belong to it, and a computed price means the cents that it shows.
   if (/^0{2,}$/.test(format)) return { text: String(number).padStart(format.length, '0'), number };
-  const meant = /\.00(?![0#])/.test(pattern) ? Math.round(exact(number * 100)) / 100 : exact(number);
+  const meant = /\.00(?![0#])/.test(pattern)
+    ? Math.round(exact(number * 100)) / 100
+    : exact(number);
   return { text: String(meant), number: meant };
 }
 
@@ -28,7 +30,9 @@ function toCell(cell: CellObject | undefined, date1904: boolean): Cell {
 
 function rowsOf(sheet: WorkSheet, date1904: boolean, count?: number): Cell[][] {
   const data: (CellObject[] | undefined)[] = sheet['!data']?.slice(0, count) ?? [];
-  const rows = Array.from(data, (cells = []) => Array.from(cells.slice(0, 2 * IMPORT_LIMITS.columns), (cell) => toCell(cell, date1904)));
+  const rows = Array.from(data, (cells = []) =>
+    Array.from(cells.slice(0, 2 * IMPORT_LIMITS.columns), (cell) => toCell(cell, date1904)),
+  );
   // A category that is merged down over its products belongs to each of them.
   for (const { s: start, e: end } of sheet['!merges'] ?? []) {
     for (const cells of rows.slice(start.r + 1, end.r + 1)) {

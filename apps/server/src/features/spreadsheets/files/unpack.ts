@@ -17,10 +17,18 @@ export async function unpack(file: Buffer): Promise<Buffer> {
   for await (const part of archive.eachEntry()) {
     size += part.uncompressedSize;
     if (size > IMPORT_LIMITS.unpackedBytes || archive.entryCount > MAX_PARTS) {
-      throw new Refusal('too_large', `The workbook unpacks to more than ${IMPORT_LIMITS.unpackedBytes / 2 ** 20} MB or ${MAX_PARTS} parts. Save just the list, as CSV.`);
+      throw new Refusal(
+        'too_large',
+        `The workbook unpacks to more than ${IMPORT_LIMITS.unpackedBytes / 2 ** 20} MB or ${MAX_PARTS} parts. Save just the list, as CSV.`,
+      );
     }
     if (part.fileName.endsWith('/')) continue;
-    CFB.utils.cfb_add(unpacked, part.fileName, await buffer(await archive.openReadStreamPromise(part)), { unsafe: true });
+    CFB.utils.cfb_add(
+      unpacked,
+      part.fileName,
+      await buffer(await archive.openReadStreamPromise(part)),
+      { unsafe: true },
+    );
   }
   return CFB.write(unpacked, { fileType: 'zip', type: 'buffer' });
 }

@@ -27,18 +27,40 @@ export async function storePeople(context: Context, changes: PeopleChanges, inSt
     insertAll(
       tx,
       'profile',
-      people.map(({ id, role, name, pickup_point_id, phone }) => ({ id, role: role as Role, display_name: name, pickup_point_id, phone })),
+      people.map(({ id, role, name, pickup_point_id, phone }) => ({
+        id,
+        role: role as Role,
+        display_name: name,
+        pickup_point_id,
+        phone,
+      })),
       { orUpdateBy: 'id' },
     );
 
   await insertAll(tx, 'pickup_point', changes.pickupPoints);
   await inSteps(changes.added, async (some) => {
-    await insertAll(tx, 'account', some.map(({ id, email, active }) => ({ id, email, active, is_staff: false, created_at: now })));
+    await insertAll(
+      tx,
+      'account',
+      some.map(({ id, email, active }) => ({
+        id,
+        email,
+        active,
+        is_staff: false,
+        created_at: now,
+      })),
+    );
     await storeProfiles(some);
   });
   await inSteps(changes.changed, storeProfiles);
   for (const [pointId, people] of Map.groupBy(changes.moved, (person) => person.pickup_point_id)) {
-    await inSteps(people, (some) => moveOpenBaskets(context, some.map(({ id }) => id), pointId));
+    await inSteps(people, (some) =>
+      moveOpenBaskets(
+        context,
+        some.map(({ id }) => id),
+        pointId,
+      ),
+    );
   }
   await inSteps(changes.memberships, (some) => storeMemberships(context, some));
 }

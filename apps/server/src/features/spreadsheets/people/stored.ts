@@ -5,14 +5,31 @@ import { latestMemberships } from '../../plans/read-memberships.ts';
 /** Everyone, and what their rows refer to. `version` changes with anything here. */
 export async function readPeople(context: Context) {
   const { tx } = context;
-  const points = await tx.selectFrom('pickup_point').select(['id', 'name', 'active']).orderBy('active', 'desc').orderBy('id').execute();
-  const plans = await tx.selectFrom('plan').select(['id', 'name', 'active']).orderBy('id').execute();
+  const points = await tx
+    .selectFrom('pickup_point')
+    .select(['id', 'name', 'active'])
+    .orderBy('active', 'desc')
+    .orderBy('id')
+    .execute();
+  const plans = await tx
+    .selectFrom('plan')
+    .select(['id', 'name', 'active'])
+    .orderBy('id')
+    .execute();
   const memberships = await latestMemberships(context);
   const accounts = await tx
     .selectFrom('account')
     .leftJoin('profile', 'profile.id', 'account.id')
-    .select(['account.id', 'email', 'active', 'staff_name', 'role', 'display_name', 'pickup_point_id', 'phone'])
-    .where('deleted_at', 'is', null)
+    .select([
+      'account.id',
+      'email',
+      'active',
+      'staff_name',
+      'role',
+      'display_name',
+      'pickup_point_id',
+      'phone',
+    ])
     .orderBy('account.id')
     .execute();
   const people = accounts.map((account) => ({

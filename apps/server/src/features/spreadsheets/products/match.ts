@@ -15,8 +15,14 @@ const nameKey = ({ name, unit }: Identity) => `${fold(name)}\n${fold(unit).repla
 export const identityKey = (row: Identity) => (row.code ? fold(row.code) : nameKey(row));
 
 /** Narrows the candidates by each preference in turn, for as long as any is left. */
-function preferring(candidates: StoredProduct[], ...preferences: ((product: StoredProduct) => boolean)[]) {
-  return preferences.reduce((left, prefers) => (left.length > 1 && left.some(prefers) ? left.filter(prefers) : left), candidates);
+function preferring(
+  candidates: StoredProduct[],
+  ...preferences: ((product: StoredProduct) => boolean)[]
+) {
+  return preferences.reduce(
+    (left, prefers) => (left.length > 1 && left.some(prefers) ? left.filter(prefers) : left),
+    candidates,
+  );
 }
 
 /** Finds the product that a row stands for: by its code, or else by its name and unit. */
@@ -27,8 +33,15 @@ export function productMatcher(products: StoredProduct[], rows: Identity[]) {
   const spokenFor = new Set(rows.filter(({ code }) => !code).map(nameKey));
 
   function named(row: Identity) {
-    const alike = byNameAndUnit.get(nameKey(row)) ?? (row.unit === undefined ? byName.get(fold(row.name)) : undefined);
-    return preferring(alike ?? [], ({ code }) => !code, ({ name }) => name === row.name, ({ unit }) => unit === row.unit);
+    const alike =
+      byNameAndUnit.get(nameKey(row)) ??
+      (row.unit === undefined ? byName.get(fold(row.name)) : undefined);
+    return preferring(
+      alike ?? [],
+      ({ code }) => !code,
+      ({ name }) => name === row.name,
+      ({ unit }) => unit === row.unit,
+    );
   }
 
   /** A new code goes to the product of that name that has none yet, unless another row means it. */
@@ -44,6 +57,8 @@ export function productMatcher(products: StoredProduct[], rows: Identity[]) {
   return (row: Identity): StoredProduct | Unreadable | undefined => {
     const [product, ...others] = row.code ? coded(row, row.code) : named(row);
     if (others.length === 0) return product;
-    return new Unreadable(`${others.length + 1} products match ${quoted(row.code ?? row.name ?? '')}. Give its exact unit or code.`);
+    return new Unreadable(
+      `${others.length + 1} products match ${quoted(row.code ?? row.name ?? '')}. Give its exact unit or code.`,
+    );
   };
 }

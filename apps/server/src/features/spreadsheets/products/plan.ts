@@ -34,14 +34,19 @@ const BLANK: StoredProduct = {
 };
 
 /** What a row makes of a product. What the row leaves out stays. */
-function merge(stored: StoredProduct, values: Partial<ProductValues>, categories: Categories): StoredProduct {
+function merge(
+  stored: StoredProduct,
+  values: Partial<ProductValues>,
+  categories: Categories,
+): StoredProduct {
   const isNew = stored === BLANK;
   // A name that only served to find the product keeps its stored spelling.
   const spelled = isNew || (values.code && stored.code) ? values : {};
   const category = values.category ?? (isNew ? UNSORTED : undefined);
   const listed: string[] = JSON.parse(stored.allergens);
   const { allergens = listed } = values;
-  const hasSameAllergens = allergens.length === listed.length && allergens.every((each) => listed.includes(each));
+  const hasSameAllergens =
+    allergens.length === listed.length && allergens.every((each) => listed.includes(each));
   // An untouched figure from an export is no count: it would bring back what was sold since.
   const isCount = isNew || values.stock !== values.stock_seen;
   return {
@@ -80,11 +85,25 @@ function show(product: StoredProduct, categories: Categories): Shown {
   };
 }
 
-export async function planProducts(context: Context, sheet: ReadSheet<ProductValues>, outcomes: Outcomes) {
+export async function planProducts(
+  context: Context,
+  sheet: ReadSheet<ProductValues>,
+  outcomes: Outcomes,
+) {
   const catalog = await readCatalog(context);
   const categories = namedRecords(catalog.categories);
-  const match = productMatcher(catalog.products, sheet.rows.map((row) => row.values));
-  const changes: ProductChanges = { kind: 'products', version: catalog.version, categories: [], added: [], changed: [], counts: [] };
+  const match = productMatcher(
+    catalog.products,
+    sheet.rows.map((row) => row.values),
+  );
+  const changes: ProductChanges = {
+    kind: 'products',
+    version: catalog.version,
+    categories: [],
+    added: [],
+    changed: [],
+    counts: [],
+  };
   const totals = [];
 
   for (const { row, values, unread, faults } of sheet.rows) {
@@ -97,10 +116,13 @@ export async function planProducts(context: Context, sheet: ReadSheet<ProductVal
       continue;
     }
 
-    const lacking = (['name', 'price'] as const).filter((field) => values[field] === undefined && !unread.includes(field));
+    const lacking = (['name', 'price'] as const).filter(
+      (field) => values[field] === undefined && !unread.includes(field),
+    );
     if (found instanceof Unreadable) faults.push(found.reason);
     else if (isNamed) faults.push(...outcomes.repeats(stored?.id ?? identityKey(values), row));
-    if (!found && lacking.length > 0) faults.push(`A new product needs a ${lacking.join(' and a ')}.`);
+    if (!found && lacking.length > 0)
+      faults.push(`A new product needs a ${lacking.join(' and a ')}.`);
     if (faults.length > 0) {
       outcomes.refuse(row, label, faults);
       continue;
@@ -110,17 +132,30 @@ export async function planProducts(context: Context, sheet: ReadSheet<ProductVal
     const { stock, ...fields } = product;
     const shown = show(product, categories);
     if (!stored) {
-      outcomes.add(row, label, shown, ['unit', 'category', 'price', 'stock', ...Object.keys(values)]);
+      outcomes.add(row, label, shown, [
+        'unit',
+        'category',
+        'price',
+        'stock',
+        ...Object.keys(values),
+      ]);
       changes.added.push(product);
     } else if (outcomes.compare(row, label, show(stored, categories), shown)) {
-      if (stock !== stored.stock) changes.counts.push({ id: stored.id, seen: stored.stock, count: stock });
-      if (Object.entries(fields).some(([field, value]) => stored[field as keyof StoredProduct] !== value)) changes.changed.push(fields);
+      if (stock !== stored.stock)
+        changes.counts.push({ id: stored.id, seen: stored.stock, count: stock });
+      if (
+        Object.entries(fields).some(
+          ([field, value]) => stored[field as keyof StoredProduct] !== value,
+        )
+      )
+        changes.changed.push(fields);
     }
   }
 
   changes.categories = categories.added();
   const notes = currencyNotes(context, sheet);
   if (totals.length > 0) notes.push(`Totals are left out: row ${someOf(totals)}.`);
-  if (changes.categories.length > 0) notes.push(`New categories: ${someOf(changes.categories.map(({ name }) => name))}.`);
+  if (changes.categories.length > 0)
+    notes.push(`New categories: ${someOf(changes.categories.map(({ name }) => name))}.`);
   return { changes, notes };
 }

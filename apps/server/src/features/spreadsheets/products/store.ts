@@ -27,13 +27,32 @@ export async function storeProducts(context: Context, changes: ProductChanges, i
   if (moved.length > 0) throw stockMoved(moved);
 
   const lastSort = (await listCategories(context)).at(-1)?.sort ?? 0;
-  await insertAll(tx, 'category', changes.categories.map((category, index) => ({ ...category, sort: lastSort + index + 1 })));
+  await insertAll(
+    tx,
+    'category',
+    changes.categories.map((category, index) => ({ ...category, sort: lastSort + index + 1 })),
+  );
   await inSteps(changes.changed, (some) => insertAll(tx, 'product', some, { orUpdateBy: 'id' }));
   await inSteps(changes.added, async (some) => {
-    await insertAll(tx, 'product', some.map((product) => ({ ...product, stock: 0 })));
-    await moveStock(context, some.map(({ id, stock }) => ({ product_id: id, delta: stock, kind: 'opening', reason })));
+    await insertAll(
+      tx,
+      'product',
+      some.map((product) => ({ ...product, stock: 0 })),
+    );
+    await moveStock(
+      context,
+      some.map(({ id, stock }) => ({ product_id: id, delta: stock, kind: 'opening', reason })),
+    );
   });
   await inSteps(changes.counts, (some) =>
-    moveStock(context, some.map(({ id, seen, count }) => ({ product_id: id, delta: count - seen, kind: 'count', reason }))),
+    moveStock(
+      context,
+      some.map(({ id, seen, count }) => ({
+        product_id: id,
+        delta: count - seen,
+        kind: 'count',
+        reason,
+      })),
+    ),
   );
 }
