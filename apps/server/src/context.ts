@@ -37,7 +37,7 @@ export async function read<T>(
   return work(await createContext(services, services.db.reader, actorId));
 }
 
-/** Runs `work` in one transaction. It may run again after a deadlock, so it must touch only the database. */
+/** Runs `work` in one transaction. It may be rolled back and run again, so it must touch only the database. */
 export function write<T>(
   services: Source,
   work: Work<T>,

@@ -15,14 +15,12 @@ interface Waiting {
 
 /**
  * Runs writes one at a time. Those that wait together share one commit, and so one sync to disk.
- * Each has its own savepoint, and none is answered before the commit.
+ * None is answered before the commit.
  */
 export function createWriteQueue(connection: Sqlite.Database) {
   const begin = connection.prepare('begin immediate');
   const commit = connection.prepare('commit');
-  const savepoint = connection.prepare('savepoint write');
-  const release = connection.prepare('release write');
-  const undo = connection.prepare('rollback to write');
+  const changeCount = connection.prepare('select total_changes()').pluck();
   const waiting: Waiting[] = [];
   let draining: Promise<void> | undefined;
 
@@ -40,22 +38,6 @@ export function createWriteQueue(connection: Sqlite.Database) {
     }
   }
 
-  /** Returns how to answer the write once its batch is committed. */
-  async function attempt({ work, resolve, reject }: Waiting): Promise<() => void> {
-    savepoint.run();
-    try {
-      const value = await work();
-      release.run();
-      return () => resolve(value);
-    } catch (error) {
-      // Some faults, such as a full disk, end the whole transaction.
-      if (!connection.inTransaction) throw error;
-      undo.run();
-      release.run();
-      return () => reject(error);
-    }
-  }
-
   async function runBatch() {
     const batch = waiting.splice(0, 1);
     try {
@@ -63,13 +45,26 @@ export function createWriteQueue(connection: Sqlite.Database) {
       const deadline = performance.now() + BATCH_MS;
       const answers = [];
       for (const write of batch) {
-        answers.push(await attempt(write));
+        const changesBefore = changeCount.get();
+        try {
+          const value = await write.work();
+          answers.push(() => write.resolve(value));
+        } catch (error) {
+          // Most refusals come before any change. For the rest, running the earlier writes again
+          // costs less than a savepoint for every write would.
+          if (!(error instanceof Refusal) || changeCount.get() !== changesBefore) {
+            waiting.unshift(...batch.slice(0, -1));
+            return write.reject(error);
+          }
+          answers.push(() => write.reject(error));
+        }
         if (performance.now() < deadline) batch.push(...waiting.splice(0, 1));
       }
       commit.run();
       for (const answer of answers) answer();
     } catch (error) {
       for (const write of batch) write.reject(error);
+    } finally {
       if (connection.inTransaction) connection.exec('rollback');
     }
   }

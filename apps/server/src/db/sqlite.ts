@@ -46,7 +46,7 @@ function connect(file: string): Sqlite.Database {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
-  // A savepoint's undo log would otherwise spill into a temporary file.
+  // A statement's undo log would otherwise spill into a temporary file.
   connection.pragma('temp_store = MEMORY');
   return connection;
 }
