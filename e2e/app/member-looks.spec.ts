@@ -78,7 +78,6 @@ async function tour(page, look) {
   await press('Next month');
   await page.getByRole('checkbox', { name: / 5 October/ }).click();
   await page.getByRole('checkbox', { name: /18 October/ }).click();
-  await page.getByText(/^Cancels/).scrollIntoViewIfNeeded();
   await look('away');
 }
 

@@ -23,6 +23,7 @@ export const pictureNames = [
   'canned-food',
   'carrot',
   'cauliflower',
+  'celery',
   'cheese-wedge',
   'cherries',
   'chestnut',

@@ -19,6 +19,8 @@ const options = {
   revalidateOnFocus: false,
   revalidateOnReconnect: false,
   shouldRetryOnError: false,
+  // Opening a screen always asks again; only requests still under way are shared.
+  dedupingInterval: 0,
 };
 
 /** `useRead('getOrder', { params: { id } })`. A request of null reads nothing yet. */

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { FlatList, type FlatListProps, ScrollView, View } from 'react-native';
 import { RefreshControl } from './refresh-control';
 import { space, useColors } from './theme';
 
@@ -44,6 +44,25 @@ export function List<Item>({ onRefresh, topWhen, ref, ...rest }: ListProps<Item>
       keyboardShouldPersistTaps="handled"
       // New rows arrive at the top, and must be seen.
       maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={useRefreshControl({ onRefresh })}
+      {...rest}
+    />
+  );
+}
+
+/**
+ * Rows whose order is their meaning. `List` is quicker with thousands, but it reuses its rows, which
+ * shuffles them for a keyboard and a browser's screen reader.
+ */
+export function OrderedList<Item>({
+  onRefresh,
+  ...rest
+}: Omit<FlatListProps<Item>, 'onRefresh'> & Refreshable) {
+  return (
+    <FlatList
+      contentContainerStyle={padding}
+      ItemSeparatorComponent={Gap}
+      keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl({ onRefresh })}
       {...rest}
     />

@@ -1,13 +1,15 @@
 import type { BasketDetail } from '@food-basket/api';
 import type { FlashListRef } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { describeError } from '@/data/errors';
 import { useRead } from '@/data/use-read';
 import { ProductFacts } from '@/features/products/product-facts';
 import { showOutOfStock } from '@/features/products/warnings';
+import { Button } from '@/ui/button';
 import { Callout } from '@/ui/callout';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Picture } from '@/ui/picture';
 import { Sheet } from '@/ui/sheet';
@@ -34,7 +36,10 @@ export function BasketContents({
   const t = useTexts();
   const { height } = useWindowDimensions();
   const list = useRef<FlashListRef<AddOnRow>>(null);
-  const searchTop = useRef(0);
+  // A browser reports changes of size but not of position, so the add-ons' top is measured as a height.
+  const addOnsTop = useRef(0);
+  const showAddOns = (animated: boolean) =>
+    list.current?.scrollToOffset({ offset: addOnsTop.current, animated });
   const [opened, setOpened] = useState<BasketItem>();
   const edits = useEdits(basket.id);
   const repeats = useRead('listRepeats').data?.items;
@@ -47,9 +52,7 @@ export function BasketContents({
   );
   const defaults = useMemo(() => shown.filter((item) => item.default_qty > 0), [shown]);
   // The results appear under the search field, where the keyboard would cover them.
-  const addOns = useAddOns(shown, categories, edits, () =>
-    list.current?.scrollToOffset({ offset: searchTop.current, animated: false }),
-  );
+  const addOns = useAddOns(shown, categories, edits, () => showAddOns(false));
 
   const refreshStock = products.refresh;
   const edit = useCallback(
@@ -73,27 +76,38 @@ export function BasketContents({
   );
 
   const header = (
-    <Column gap="md" style={{ paddingBottom: space.md }}>
-      {!isEditable && Object.keys(edits).length > 0 && (
-        <Callout title={t('closedUnsaved')} onDismiss={() => dropEdits(basket.id)} />
-      )}
-      <BasketSummary basket={basket} />
-      <Heading>{t('defaults')}</Heading>
-      {defaults.length === 0 && <Text color="muted">{t('noDefaults')}</Text>}
-      {defaults.map((item) => (
-        <View key={item.product_id}>{rowOf(item)}</View>
-      ))}
-      {isEditable &&
-        !canEdit &&
-        (products.error ? <Callout title={describeError(products.error)} /> : <Loading />)}
+    <Column gap="xl" style={{ paddingBottom: space.md }}>
+      <Column
+        gap="md"
+        onLayout={({ nativeEvent }) => {
+          addOnsTop.current = nativeEvent.layout.height + space.xl;
+        }}
+      >
+        {!isEditable && Object.keys(edits).length > 0 && (
+          <Callout title={t('closedUnsaved')} onDismiss={() => dropEdits(basket.id)} />
+        )}
+        <BasketSummary basket={basket} />
+        <Row wrap spread>
+          <Heading>{t('defaults')}</Heading>
+          {canEdit && (
+            <Button
+              kind="plain"
+              icon={ArrowDown}
+              label={t('toExtras')}
+              onPress={() => showAddOns(true)}
+            />
+          )}
+        </Row>
+        {defaults.length === 0 && <Text color="muted">{t('noDefaults')}</Text>}
+        {defaults.map((item) => (
+          <View key={item.product_id}>{rowOf(item)}</View>
+        ))}
+        {isEditable &&
+          !canEdit &&
+          (products.error ? <Callout title={describeError(products.error)} /> : <Loading />)}
+      </Column>
       {canEdit && (
-        <Column
-          gap="md"
-          style={{ paddingTop: space.md }}
-          onLayout={({ nativeEvent }) => {
-            searchTop.current = nativeEvent.layout.y;
-          }}
-        >
+        <Column gap="md">
           <Heading>{t('addExtras')}</Heading>
           {addOns.controls}
         </Column>
@@ -121,7 +135,7 @@ export function BasketContents({
         ListHeaderComponent={header}
         ListEmptyComponent={addOns.isFiltered ? <Text color="muted">{t('noProducts')}</Text> : null}
         // Few results must not pull the search field back down the screen.
-        ListFooterComponent={addOns.isFiltered ? <View style={{ height: height / 2 }} /> : null}
+        ListFooterComponent={addOns.isFiltered ? <View style={{ height: height * 0.7 }} /> : null}
       />
       {opened && (
         <Sheet title={opened.name} onClose={() => setOpened(undefined)}>

@@ -7,7 +7,7 @@ import { useRead } from '@/data/use-read';
 import { useTexts as useTabTexts } from '@/navigation/texts';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
-import { List } from '@/ui/list';
+import { OrderedList } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { Heading } from '@/ui/text';
@@ -28,11 +28,10 @@ export function BasketsScreen() {
     <Screen title={useTabTexts()('baskets')} read={baskets} actions={!stacked && away}>
       <Loaded read={baskets}>
         {({ items }) => (
-          <List
+          <OrderedList
             data={items}
             onRefresh={refreshAll}
             keyExtractor={({ id }) => id}
-            getItemType={({ status }) => status}
             ListEmptyComponent={
               <Empty picture="basket" title={t('empty')} detail={t('emptyHint')} />
             }
@@ -45,7 +44,7 @@ export function BasketsScreen() {
                       <Heading>{month(item.delivery_date)}</Heading>
                     </Column>
                   )}
-                  <BasketCard key={item.id} basket={item} upcoming={items} />
+                  <BasketCard basket={item} upcoming={items} />
                 </Column>
               );
             }}

@@ -24,6 +24,8 @@ export function UnitBlocks({ included, added }: { included: number; added: numbe
               alignItems: 'center',
               justifyContent: 'center',
               backgroundColor: fills[kind],
+              borderWidth: 1,
+              borderColor: kind === 'unused' ? colors.line : fills[kind],
             }}
           >
             {kind === 'added' && (

@@ -10,7 +10,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
-import { List } from '@/ui/list';
+import { OrderedList } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { Empty, Loaded } from '@/ui/states';
@@ -40,7 +40,7 @@ export function NoticesScreen() {
     <Screen title={title} read={{ path: notices.path, refresh: pollNotices }}>
       <Loaded read={notices}>
         {({ items }) => (
-          <List
+          <OrderedList
             data={items}
             onRefresh={pollNotices}
             onEndReached={notices.loadMore}
@@ -56,7 +56,7 @@ export function NoticesScreen() {
                     onPress={askPermission}
                   />
                 </Column>
-              ) : null
+              ) : undefined
             }
             ListEmptyComponent={<Empty picture="bell" title={t('empty')} detail={t('emptyHint')} />}
           />

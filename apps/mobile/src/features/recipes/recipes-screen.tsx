@@ -8,7 +8,7 @@ import { useTexts as useTabTexts } from '@/navigation/texts';
 import { Card } from '@/ui/card';
 import { SearchField } from '@/ui/field';
 import { Column } from '@/ui/layout';
-import { List } from '@/ui/list';
+import { OrderedList } from '@/ui/list';
 import { MenuRow } from '@/ui/menu-row';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
@@ -42,7 +42,7 @@ export function RecipesScreen() {
       </Column>
       <Loaded read={read}>
         {(source) => (
-          <List
+          <OrderedList
             // A new search starts at the top.
             key={query}
             data={showsRecent ? viewed.filter(({ id }) => source.get(id)) : source.search(query)}
@@ -50,7 +50,7 @@ export function RecipesScreen() {
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <RecipeCard recipe={item} />}
             ListHeaderComponent={
-              query ? null : <Column style={{ paddingBottom: space.md }}>{header}</Column>
+              query ? undefined : <Column style={{ paddingBottom: space.md }}>{header}</Column>
             }
             ListEmptyComponent={
               <Empty

@@ -1,4 +1,3 @@
-import type { Basket } from '@food-basket/api';
 import { awayEffect, isAwayTooLong } from '@food-basket/rules';
 import { useState } from 'react';
 import { useFormats } from '@/data/use-formats';
@@ -7,6 +6,7 @@ import { useWrite } from '@/data/use-write';
 import { useFreeBasketWarnings } from '@/features/baskets/use-free-basket-warnings';
 import { Button } from '@/ui/button';
 import { Callout } from '@/ui/callout';
+import { confirm } from '@/ui/confirm';
 import { Scroll } from '@/ui/list';
 import { goBack, Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
@@ -16,11 +16,10 @@ import { AwayPeriods } from './away-periods';
 import { RangeCalendar } from './range-calendar';
 import { useTexts } from './texts';
 
-type Range = { from_date: string; to_date: string };
-
 export function AwayScreen() {
   const t = useTexts();
-  const { shortDay } = useFormats();
+  const { day, shortDay } = useFormats();
+  const freeWarnings = useFreeBasketWarnings();
   const baskets = useRead('listBaskets');
   const coop = useRead('getCoop');
   const [{ from, to }, setDays] = useState<{ from?: string; to?: string }>({});
@@ -42,10 +41,22 @@ export function AwayScreen() {
   const prompt = t(from ? 'chooseLast' : 'chooseFirst');
   const upcoming = baskets.data?.items;
 
-  function send() {
+  async function review() {
     if (!range || !upcoming) return;
-    const expected_basket_ids = awayEffect(upcoming, range).cancelled.map(({ id }) => id);
-    away.send({ body: { ...range, expected_basket_ids } });
+    const { cancelled, kept } = awayEffect(upcoming, range);
+    const dates = cancelled.map(({ delivery_date }) => shortDay(delivery_date)).join(' · ');
+    const confirmed = await confirm({
+      title: cancelled.length > 0 ? t('willCancel', { count: cancelled.length }) : t('cancelsNone'),
+      details: [
+        dates,
+        ...freeWarnings(upcoming, cancelled),
+        ...kept.map(({ delivery_date }) => t('kept', { date: day(delivery_date) })),
+        t('later'),
+      ].filter(Boolean),
+      confirmLabel: t('confirmAway'),
+    });
+    if (confirmed)
+      away.send({ body: { ...range, expected_basket_ids: cancelled.map(({ id }) => id) } });
   }
 
   return (
@@ -55,10 +66,10 @@ export function AwayScreen() {
       read={baskets}
       footer={
         <Button
-          label={t('confirmAway')}
+          label={t('continue')}
           busy={away.busy}
           disabled={away.disabled || !range || isAwayTooLong(range)}
-          onPress={send}
+          onPress={review}
         />
       }
     >
@@ -81,36 +92,11 @@ export function AwayScreen() {
                 />
               )}
             </Loaded>
-            {range && <AwayPreview upcoming={items} range={range} />}
+            {range && isAwayTooLong(range) && <Callout tone="bad" title={t('tooLong')} />}
             <AwayPeriods />
           </Scroll>
         )}
       </Loaded>
     </Screen>
-  );
-}
-
-function AwayPreview({ upcoming, range }: { upcoming: Basket[]; range: Range }) {
-  const t = useTexts();
-  const { day, shortDay } = useFormats();
-  const freeWarnings = useFreeBasketWarnings();
-  if (isAwayTooLong(range)) return <Callout tone="bad" title={t('tooLong')} />;
-  const { cancelled, kept } = awayEffect(upcoming, range);
-  return (
-    <Callout
-      title={
-        cancelled.length > 0
-          ? t('willCancel', {
-              count: cancelled.length,
-              dates: cancelled.map(({ delivery_date }) => shortDay(delivery_date)).join(' · '),
-            })
-          : t('cancelsNone')
-      }
-      details={[
-        ...freeWarnings(upcoming, cancelled),
-        ...kept.map(({ delivery_date }) => t('kept', { date: day(delivery_date) })),
-        t('later'),
-      ]}
-    />
   );
 }

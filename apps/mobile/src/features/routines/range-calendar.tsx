@@ -64,7 +64,7 @@ export function RangeCalendar({ today, from, to = from, basketDays, onPick }: Pr
           (pressed || date < today) && pressedLook,
         ]}
       >
-        <Text variant="detail" bold={hasBasket || isEnd} color={isEnd ? 'onLeaf' : ink}>
+        <Text variant="caption" bold={hasBasket || isEnd} color={isEnd ? 'onLeaf' : ink}>
           {Number(date.slice(8))}
         </Text>
         <View style={{ height: 16 }}>{hasBasket && <Drawing picture="basket" size={16} />}</View>
