@@ -26,6 +26,12 @@ const setUp: PageEntry[] = [
   unlinked('/getting-started', () => import('./features/first-run/checklist-page.tsx')),
   linked('/import', 'Import', icons.Upload, () => import('./features/spreadsheets/page.tsx')),
   linked('/backups', 'Backups', icons.DatabaseBackup, () => import('./features/backups/page.tsx')),
+  linked(
+    '/your-sign-in',
+    'Your sign-in',
+    icons.KeyRound,
+    () => import('./features/sign-in/security-page.tsx'),
+  ),
   linked('/handbook', 'Handbook', icons.BookOpen, () => import('./features/handbook/page.tsx')),
 ];
 

@@ -1,6 +1,7 @@
 import type { AllEndpoints } from '@food-basket/api/staff';
 import { passwordRoutes } from '../features/accounts/password-routes.ts';
 import { accountRoutes } from '../features/accounts/routes.ts';
+import { securityRoutes } from '../features/accounts/security-routes.ts';
 import { actingForRoutes } from '../features/acting-for/routes.ts';
 import { auditRoutes } from '../features/audit/routes.ts';
 import { backupRoutes } from '../features/backups/routes.ts';
@@ -46,6 +47,7 @@ export const routes: Handlers<AllEndpoints> = {
   ...orderRoutes,
   ...peopleRoutes,
   ...recipeRoutes,
+  ...securityRoutes,
   ...settingsRoutes,
   ...standingOrderRoutes,
   ...spreadsheetRoutes,

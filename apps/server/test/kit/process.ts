@@ -36,9 +36,9 @@ function start(args, env) {
 }
 
 /** Runs `food-basket ARGS` to its end, and gives its exit code and output. */
-export function command(args, env) {
+export function command(args, env, input = '') {
   const { child, ended } = start(args, env);
-  child.stdin.end();
+  child.stdin.end(input);
   return ended;
 }
 

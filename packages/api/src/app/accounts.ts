@@ -10,8 +10,10 @@ import {
   nothing,
   nullable,
   object,
+  optional,
   partial,
   storableText,
+  textOrEmpty,
   typed,
 } from '../schema.ts';
 
@@ -62,6 +64,8 @@ export const accountEndpoints = defineEndpoints({
     body: object({
       email: typed<string>(storableText.lowercase().max(254)),
       password: typed<string>(Joi.string().max(256)),
+      /** For staff who have turned on two-step sign-in. */
+      code: optional(textOrEmpty(20)),
     }),
     answer: signedIn,
     secret: true,

@@ -4,7 +4,7 @@ import { email, newPassword } from '../fields.ts';
 import { anyText, flag, type Infer, nothing, nullable, object, text, typed } from '../schema.ts';
 import { signedIn } from './accounts.ts';
 
-const currentPassword = typed<string>(Joi.string().max(256));
+export const currentPassword = typed<string>(Joi.string().max(256));
 const secret = text(100);
 
 const linkOwner = object({

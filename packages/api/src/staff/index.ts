@@ -17,6 +17,7 @@ import { plannerEndpoints } from './planner.ts';
 import { planEndpoints } from './plans.ts';
 import { staffRecipeEndpoints } from './recipes.ts';
 import { staffSettingsEndpoints } from './settings.ts';
+import { signInSecurityEndpoints } from './sign-in-security.ts';
 import { spreadsheetEndpoints } from './spreadsheets.ts';
 
 export * from './acting-for.ts';
@@ -61,6 +62,7 @@ export const allEndpoints = {
   ...staffPeopleEndpoints,
   ...staffPickupPointEndpoints,
   ...staffSettingsEndpoints,
+  ...signInSecurityEndpoints,
   ...spreadsheetEndpoints,
 };
 

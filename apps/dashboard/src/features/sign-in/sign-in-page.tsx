@@ -1,21 +1,29 @@
 import { appEndpoints, createClient } from '@food-basket/api';
 import { Anchor, Button, PasswordInput, Text, TextInput } from '@mantine/core';
+import { useState } from 'react';
 import { setToken } from '../../data/token.ts';
 import { useRead } from '../../data/use-read.ts';
 import { Door } from '../../ui/door.tsx';
 import { Fields } from '../../ui/form/form.tsx';
 import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
+import { CodeInput } from './code-input.tsx';
 
 export function SignInPage() {
   const coop = useRead('getCoop', {});
+  const [needsCode, setNeedsCode] = useState(false);
   const form = useEndpointForm('signIn', {
-    initial: { email: '', password: '' },
+    initial: { email: '', password: '', code: '' },
+    async explain(fields) {
+      if (fields.code) setNeedsCode(true);
+      return fields;
+    },
     async onSaved({ token, user }) {
       if (user.is_staff) return setToken(token);
       await createClient(appEndpoints, { baseUrl: '', token })('signOut');
       throw new Error('This dashboard is for staff. Your account works in the app.');
     },
   });
+  const codeField = form.getInputProps('code');
   return (
     <Door title="Staff sign-in" about={coop.data?.name ?? 'Food Basket'}>
       <Fields form={form}>
@@ -30,6 +38,7 @@ export function SignInPage() {
           autoComplete="current-password"
           {...form.getInputProps('password')}
         />
+        {needsCode && <CodeInput autoFocus {...codeField} />}
         <Button type="submit" loading={form.pending} mt="xs">
           Sign in
         </Button>

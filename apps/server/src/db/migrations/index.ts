@@ -6,7 +6,7 @@ import { up as people } from './005-people.ts';
 import { up as memberRoutines } from './007-member-routines.ts';
 import { up as standingOrders } from './008-standing-orders.ts';
 import { up as mail } from './009-mail.ts';
-import { up as requestCounts } from './010-request-counts.ts';
+import { up as security } from './010-security.ts';
 
 /** In the order in which they run. A released one is never edited. */
 export const migrations: Record<string, (tx: Sql) => Promise<void>> = {
@@ -17,5 +17,5 @@ export const migrations: Record<string, (tx: Sql) => Promise<void>> = {
   '007-member-routines': memberRoutines,
   '008-standing-orders': standingOrders,
   '009-mail': mail,
-  '010-request-counts': requestCounts,
+  '010-security': security,
 };

@@ -62,6 +62,8 @@ export interface PeopleTables {
     language: Language | null;
     phone: Generated<string>;
   };
+  /** `last_step` is the 30-second period of the last code that was used. */
+  two_step: { account_id: string; key: string; confirmed: boolean; last_step: number };
   session: { token_hash: string; account_id: string; created_at: string; expires_at: string };
   sign_in_failure: { id: string; email_hash: string; address: string; created_at: string };
   stored_write: {

@@ -6,10 +6,10 @@ import { ATTEMPT_LIMITS, countAttempt, hasTooMany, type Source } from './attempt
 import { rememberLanguage } from './languages.ts';
 import { endLinks, findLinkOwner } from './password-links.ts';
 import { digest } from './secrets.ts';
-import { type Caller, startSession } from './sessions.ts';
+import { type Caller, endOtherSessions, startSession } from './sessions.ts';
 
 /** Whoever knew the old password, or held a link, is shut out. */
-async function storePassword(
+export async function storePassword(
   context: Context,
   id: string,
   password_hash: string,
@@ -17,11 +17,7 @@ async function storePassword(
 ) {
   const { tx } = context;
   await tx.updateTable('account').set({ password_hash }).where('id', '=', id).execute();
-  await tx
-    .deleteFrom('session')
-    .where('account_id', '=', id)
-    .where('token_hash', '!=', keptSession)
-    .execute();
+  await endOtherSessions(context, id, keptSession);
   await endLinks(context, [id]);
 }
 

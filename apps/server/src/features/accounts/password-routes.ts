@@ -39,12 +39,9 @@ export const passwordRoutes = {
   },
 
   changePassword: {
-    async direct({ services, request, caller, body, write }) {
-      await confirmPassword(services, {
-        email: caller.user.email,
-        password: body.current_password,
-        address: addressOf(request),
-      });
+    async direct(call) {
+      const { caller, body, write } = call;
+      await confirmPassword(call);
       const hash = await hashPassword(body.password);
       return write(async (context) => {
         await changePassword(context, caller, hash);

@@ -59,3 +59,25 @@ export async function startSession(
 export async function endSession({ tx }: Context, caller: Caller): Promise<void> {
   await tx.deleteFrom('session').where('token_hash', '=', caller.tokenHash).execute();
 }
+
+export async function endOtherSessions({ tx }: Context, accountId: string, keptHash: string) {
+  await tx
+    .deleteFrom('session')
+    .where('account_id', '=', accountId)
+    .where('token_hash', '!=', keptHash)
+    .execute();
+}
+
+export async function listSessions({ tx, now }: Context, caller: Caller) {
+  const sessions = await tx
+    .selectFrom('session')
+    .select(['token_hash', 'created_at', 'expires_at'])
+    .where('account_id', '=', caller.user.id)
+    .where('expires_at', '>', now)
+    .orderBy('created_at', 'desc')
+    .execute();
+  return sessions.map(({ token_hash, ...times }) => ({
+    ...times,
+    is_this_one: token_hash === caller.tokenHash,
+  }));
+}

@@ -1,15 +1,26 @@
 import { Refusal, type SignedIn } from '@food-basket/api';
 import type { Language } from '@food-basket/rules';
+import type { FastifyRequest } from 'fastify';
 import { type Context, read, write } from '../../context.ts';
+import { addressOf } from '../../http/address.ts';
 import { wrongField } from '../../refusals.ts';
 import type { Services } from '../../services.ts';
 import { ATTEMPT_LIMITS, countAttempt, hasTooMany, type Source } from './attempts.ts';
 import { rememberLanguage } from './languages.ts';
 import { verifyPassword } from './passwords.ts';
-import { startSession } from './sessions.ts';
+import { type Caller, startSession } from './sessions.ts';
+import { hasTwoStep, spendCode, WRONG_CODE } from './two-step.ts';
 
 interface Attempt extends Source {
   password: string;
+  code?: string | undefined;
+}
+
+interface CallWithPassword {
+  services: Services;
+  request: FastifyRequest;
+  caller: Caller;
+  body: { current_password: string };
 }
 
 export async function signIn(
@@ -18,15 +29,31 @@ export async function signIn(
   language: Language,
 ): Promise<SignedIn> {
   const signedIn = await ifPasswordIsRight(services, attempt, async (context, account) => {
+    if (account.is_staff && (await hasTwoStep(context, account.id))) {
+      if (!attempt.code) return needsCode('Enter the code from your authenticator app');
+      if (!(await spendCode(context, account.id, attempt.code))) {
+        await countAttempt(context, 'sign_in_failure', attempt);
+        return needsCode(WRONG_CODE);
+      }
+    }
     await rememberLanguage(context, account.id, language);
     return startSession(context, account);
   });
+  // Thrown only now, so that a wrong code stays counted.
+  if (signedIn instanceof Refusal) throw signedIn;
   if (!signedIn) throw new Refusal('wrong_credentials', 'Wrong e-mail or password');
   return signedIn;
 }
 
+const needsCode = (code: string) => new Refusal('wrong_credentials', code, { fields: { code } });
+
 /** Asks someone who is signed in for their password again. Guesses count as they do at sign-in. */
-export async function confirmPassword(services: Services, attempt: Attempt): Promise<void> {
+export async function confirmPassword({ services, request, caller, body }: CallWithPassword) {
+  const attempt = {
+    email: caller.user.email,
+    password: body.current_password,
+    address: addressOf(request),
+  };
   if (!(await ifPasswordIsRight(services, attempt, async () => true))) {
     throw wrongField('current_password', 'This is not your current password');
   }

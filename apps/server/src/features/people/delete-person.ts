@@ -1,5 +1,6 @@
 import type { Context } from '../../context.ts';
 import { digest } from '../accounts/secrets.ts';
+import { stopTwoStep } from '../accounts/two-step.ts';
 import { deactivatePeople } from './deactivate.ts';
 import { getLivingPerson } from './read-people.ts';
 
@@ -35,6 +36,7 @@ export async function deletePerson(context: Context, id: string): Promise<void> 
     .where('order_id', 'in', tx.selectFrom('trade_order').select('id').where('client_id', '=', id))
     .where('note', 'is not', null)
     .execute();
+  await stopTwoStep(context, id);
   await forgetRoutines(context, id);
   await forgetTraces(context, id, email);
 }

@@ -1,5 +1,4 @@
 import { write } from '../../context.ts';
-import { addressOf } from '../../http/address.ts';
 import type { Routes } from '../../http/handler.ts';
 import { confirmPassword } from '../accounts/sign-in.ts';
 import { deletePerson } from './delete-person.ts';
@@ -24,12 +23,12 @@ export const myAccountRoutes = {
   getMyData: (context, { profile, language }) => collectMyData(context, profile, language),
 
   deleteMyAccount: {
-    async direct({ services, request, caller: { user }, body }) {
-      await confirmPassword(services, {
-        email: user.email,
-        password: body.current_password,
-        address: addressOf(request),
-      });
+    async direct(call) {
+      const {
+        services,
+        caller: { user },
+      } = call;
+      await confirmPassword(call);
       // Not as one person's write, since it also reaches rows of staff: the audit log.
       await write(services, (context) => deletePerson(context, user.id), { actorId: user.id });
       return {};

@@ -1,0 +1,101 @@
+import { TOTP } from 'otpauth';
+import { expect } from 'vitest';
+import { contents } from '../kit/contents.ts';
+import { checkedClient, PASSWORD, refusal, test } from '../kit/index.ts';
+import { command } from '../kit/process.ts';
+
+const withPassword = { body: { current_password: PASSWORD } };
+const signIn = (coop, code?, password = PASSWORD) =>
+  coop.anyone('signIn', { body: { email: coop.staff.email, password, code } });
+
+/** Returns the staff member's authenticator app. */
+async function turnOn(coop) {
+  const { key } = await coop.staff.call('startTwoStep', withPassword);
+  const code = (seconds = 0) =>
+    new TOTP({ secret: key }).generate({ timestamp: +coop.now() + seconds * 1000 });
+  await coop.staff.call('confirmTwoStep', { body: { code: code() } });
+  coop.passMinutes(5);
+  return Object.assign(code, { key });
+}
+
+test('with two steps a sign-in needs the password and a fresh code, which works once', async ({
+  coop,
+}) => {
+  const earlier = checkedClient(coop.url, (await signIn(coop)).token);
+  const code = await turnOn(coop);
+  expect(await refusal(earlier('getSession'))).toMatchObject({ status: 401 });
+
+  for (const wrong of [undefined, code(-60), code(60), 'ééé123']) {
+    expect(await refusal(signIn(coop, wrong))).toMatchObject({
+      status: 401,
+      fields: { code: expect.any(String) },
+    });
+  }
+  // A wrong password does not learn that a code is needed.
+  expect((await refusal(signIn(coop, code(), 'a wrong guess'))).fields).toBeUndefined();
+
+  const twice = await Promise.allSettled([signIn(coop, code()), signIn(coop, code())]);
+  expect(twice.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+
+  const { two_step, ...otherTables } = await contents(coop.services.db.reader);
+  expect(two_step).toHaveLength(1);
+  expect(JSON.stringify(otherTables)).not.toContain(code.key);
+});
+
+test('guessing codes is limited like guessing passwords', async ({ coop }) => {
+  const code = await turnOn(coop);
+  for (let guess = 0; guess < 10; guess++) await refusal(signIn(coop, code(3600)));
+  expect(await refusal(signIn(coop, code()))).toMatchObject({ status: 429 });
+});
+
+test('a key counts only once a code confirms it, and turning it on or off needs the password', async ({
+  coop,
+}) => {
+  const wrongPassword = { body: { current_password: 'a wrong guess' } };
+  expect(await refusal(coop.staff.call('startTwoStep', wrongPassword))).toMatchObject({
+    status: 400,
+  });
+  await coop.staff.call('startTwoStep', withPassword);
+  await refusal(coop.staff.call('confirmTwoStep', { body: { code: '12345' } }));
+  expect(await signIn(coop)).toHaveProperty('token');
+
+  await turnOn(coop);
+  await refusal(coop.staff.call('stopTwoStep', wrongPassword));
+  await refusal(signIn(coop));
+  await coop.staff.call('stopTwoStep', withPassword);
+  expect(await signIn(coop)).toHaveProperty('token');
+});
+
+test('a password link does not get round the code, and the operator’s command does', async ({
+  coop,
+}) => {
+  await turnOn(coop);
+  const colleague = await coop.addStaff();
+  const { items } = await colleague.call('createPasswordLinks', {
+    body: { person_ids: [coop.staff.id] },
+  });
+  const secret = items[0].url.split('#')[1];
+  expect(await coop.anyone('setPassword', { body: { secret, password: PASSWORD } })).toEqual({
+    session: null,
+  });
+  await refusal(signIn(coop));
+
+  const args = ['staff', 'recover', coop.staff.email, '--password-stdin'];
+  expect(await command(args, coop.env, 'turnips at dawn\n')).toMatchObject({ code: 0 });
+  expect(await signIn(coop, undefined, 'turnips at dawn')).toHaveProperty('token');
+});
+
+test('staff see their sessions and can end the others', async ({ coop }) => {
+  const other = checkedClient(coop.url, (await signIn(coop)).token);
+  expect((await other('getSignInSecurity')).sessions).toHaveLength(2);
+  await other('endOtherSessions');
+  expect((await other('getSignInSecurity')).sessions).toMatchObject([{ is_this_one: true }]);
+  expect(await refusal(coop.staff.call('getSession'))).toMatchObject({ status: 401 });
+});
+
+test('a common password is refused', async ({ coop }) => {
+  const body = { current_password: PASSWORD, password: 'Password123' };
+  expect(await refusal(coop.staff.call('changePassword', { body }))).toMatchObject({
+    fields: { password: expect.stringContaining('too common') },
+  });
+});
