@@ -11,3 +11,4 @@ export * from './quantities.ts';
 export * from './search.ts';
 export * from './standing-dates.ts';
 export * from './stock-level.ts';
+export * from './supply.ts';

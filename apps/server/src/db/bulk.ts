@@ -56,3 +56,19 @@ export async function insertAll<T extends keyof Tables>(
     await tx.executeQuery(CompiledQuery.raw(statement + orUpdate, values));
   }
 }
+
+/** Runs one update for all the rows that get the same values, rather than one for each row. */
+export async function updateAlike<Values>(
+  rows: readonly { id: string; values: Values }[],
+  update: (values: Values, ids: string[]) => Promise<unknown>,
+): Promise<void> {
+  const groups = new Map<string, { values: Values; ids: string[] }>();
+  for (const { id, values } of rows) {
+    const key = JSON.stringify(values);
+    const group = groups.get(key) ?? { values, ids: [] };
+    group.ids.push(id);
+    groups.set(key, group);
+  }
+  for (const { values, ids } of groups.values())
+    for (const some of chunks(ids)) await update(values, some);
+}

@@ -20,6 +20,7 @@ import {
   wallTime,
 } from '../schema.ts';
 import { pickupPoint } from './calendar.ts';
+import { substituteShape } from './substitutes.ts';
 
 export const CANCEL_CAUSES = ['member', 'staff', 'closure', 'away'] as const;
 export type CancelCause = (typeof CANCEL_CAUSES)[number];
@@ -42,6 +43,8 @@ export const basketShape = {
   full_price_cents: anyInteger,
   price_cents: anyInteger,
   extras_cents: anyInteger,
+  /** For missing default units, up to `price_cents`. */
+  credit_cents: anyInteger,
   total_cents: anyInteger,
 };
 const basket = object(basketShape);
@@ -58,6 +61,10 @@ const basketLine = object({
   added_qty: quantity,
   /** Fixed while the line has extras; otherwise the product's price today. */
   unit_price_cents: anyInteger,
+  /** These two are present after a shortage. */
+  missing_default_qty: optional(quantity),
+  missing_added_qty: optional(quantity),
+  ...substituteShape,
 });
 export type BasketLine = Infer<typeof basketLine>;
 

@@ -17,6 +17,7 @@ import {
   typed,
   wallTime,
 } from '../schema.ts';
+import { substituteShape } from './substitutes.ts';
 
 export const ORDER_PROGRESS = ['new', 'packed', 'ready', 'collected'] as const;
 export type OrderProgress = (typeof ORDER_PROGRESS)[number];
@@ -50,6 +51,7 @@ export const orderLine = object({
   supplied_qty: anyInteger,
   unit_price_cents: anyInteger,
   note: nullable(anyText),
+  ...substituteShape,
 });
 export type OrderLine = Infer<typeof orderLine>;
 

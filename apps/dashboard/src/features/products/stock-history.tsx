@@ -12,6 +12,7 @@ const KINDS: Record<string, string> = {
   void: 'Order voided',
   extras: 'Basket extras',
   return: 'Extras returned',
+  substitute: 'Given as a substitute',
 };
 
 const columns: Column<StockMovement>[] = [

@@ -79,6 +79,8 @@ export function BasketCard({ basket, upcoming }: { basket: Basket; upcoming: Bas
             {basket.pickup_point_name ?? t('noPickupPoint')} · {money(basket.price_cents)}
             {basket.extras_cents > 0 &&
               ` ${t('plusExtras', { extras: money(basket.extras_cents) })}`}
+            {basket.credit_cents > 0 &&
+              ` ${t('lessCredit', { credit: money(basket.credit_cents) })}`}
           </Text>
         )}
         <Text variant="detail" color={quiet}>

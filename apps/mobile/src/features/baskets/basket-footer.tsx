@@ -1,5 +1,5 @@
 import type { BasketDetail } from '@food-basket/api';
-import { extrasTotal } from '@food-basket/rules';
+import { extrasTotal, withExtras } from '@food-basket/rules';
 import { usePreventRemove } from 'expo-router';
 import { useProfile } from '@/data/session';
 import { useFormats } from '@/data/use-formats';
@@ -27,7 +27,7 @@ export function BasketFooter({ basket, items }: { basket: BasketDetail; items: B
   const editOf = (item: BasketItem) => (isEditable ? edits[item.product_id] : undefined);
   const changes = items.flatMap((item) => {
     const edit = editOf(item);
-    return edit && isChange(item, edit) ? { ...item, ...edit } : [];
+    return edit && isChange(item, edit) ? { ...withExtras(item, edit.added_qty), ...edit } : [];
   });
   const extras = extrasTotal([
     ...items.filter((item) => !changes.some((change) => change.product_id === item.product_id)),
@@ -51,11 +51,13 @@ export function BasketFooter({ basket, items }: { basket: BasketDetail; items: B
     <Row stack gap="md">
       <Column grow>
         <Text variant="heading" testID="basket-total">
-          {money(basket.price_cents + extras)}
+          {money(basket.total_cents - basket.extras_cents + extras)}
         </Text>
         {!stacked && (
           <Text variant="caption" color="muted">
             {t('breakdown', { price: money(basket.price_cents), extras: money(extras) })}
+            {basket.credit_cents > 0 &&
+              ` ${t('lessCredit', { credit: money(basket.credit_cents) })}`}
           </Text>
         )}
       </Column>

@@ -25,6 +25,7 @@ export function basketItems(
       const { default_qty = 0, added_qty = 0, unit_price_cents = 0 } = lines.get(id) ?? {};
       // Saved extras keep the price that they were first saved at.
       return {
+        ...lines.get(id),
         ...product,
         product_id: id,
         default_qty,

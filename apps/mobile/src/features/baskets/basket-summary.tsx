@@ -4,8 +4,10 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Gift from 'lucide-react-native/icons/gift';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
+import { useFormats } from '@/data/use-formats';
 import { useRead } from '@/data/use-read';
 import { Badge } from '@/ui/badge';
 import { Callout } from '@/ui/callout';
@@ -20,6 +22,7 @@ import { useDeadline } from './use-deadline';
 /** Where a basket is picked up, and what can still be done about it. */
 export function BasketSummary({ basket }: { basket: BasketDetail }) {
   const t = useTexts();
+  const { money } = useFormats();
   const [moving, setMoving] = useState(false);
   const deadline = useDeadline(basket);
   const point = useRead('listPickupPoints').data?.items.find(
@@ -48,6 +51,9 @@ export function BasketSummary({ basket }: { basket: BasketDetail }) {
         detail={[point?.address, point?.opening_hours].filter(Boolean).join(' · ')}
         onPress={isOpen(basket) ? () => setMoving(true) : undefined}
       />
+      {basket.credit_cents > 0 && (
+        <MenuRow icon={HandCoins} label={t('credited', { credit: money(basket.credit_cents) })} />
+      )}
       {basket.lines.length > 0 && (
         <MenuRow
           icon={CookingPot}

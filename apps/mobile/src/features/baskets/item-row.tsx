@@ -1,4 +1,4 @@
-import { MAX_UNITS } from '@food-basket/rules';
+import { MAX_UNITS, withExtras } from '@food-basket/rules';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { useFormats } from '@/data/use-formats';
@@ -12,6 +12,7 @@ import { Text } from '@/ui/text';
 import { pressedLook, space, touchTarget, useStacked } from '@/ui/theme';
 import type { BasketItem } from './basket-items';
 import { type Edit, isChange } from './edits';
+import { ShortageNote } from './shortage-note';
 import { useTexts } from './texts';
 import { UnitBlocks } from './unit-blocks';
 
@@ -102,6 +103,7 @@ export const ItemRow = memo(function ItemRow({ item, edit, repeatQty = 0, onEdit
           )}
         </Row>
       )}
+      <ShortageNote line={withExtras(item, added)} />
       {onEdit && added + repeatQty > 0 && (
         <Checkbox checked={repeats} onChange={setRepeating}>
           <Text variant="detail">

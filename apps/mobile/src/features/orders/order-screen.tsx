@@ -12,9 +12,10 @@ import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Heading } from '@/ui/text';
 import { DuplicateButton } from './duplicate-button';
-import { FixedLine, LinesCard } from './lines-card';
+import { LinesCard } from './lines-card';
 import { OrderBadge } from './order-badge';
 import { ProgressSteps } from './progress-steps';
+import { SuppliedLine } from './supplied-line';
 import { useTexts } from './texts';
 
 export function OrderScreen() {
@@ -34,20 +35,8 @@ export function OrderScreen() {
           <Scroll onRefresh={read.refresh}>
             <StatusCard order={order} />
             <LinesCard total={order.total_cents}>
-              {order.lines.map(({ supplied_qty, ...line }) => (
-                <FixedLine
-                  key={line.product_id}
-                  catalog={catalog}
-                  line={{ ...line, qty: supplied_qty }}
-                  warning={
-                    supplied_qty === line.qty
-                      ? undefined
-                      : t(line.qty ? 'supplied' : 'substitute', {
-                          supplied: supplied_qty,
-                          ordered: line.qty,
-                        })
-                  }
-                />
+              {order.lines.map((line) => (
+                <SuppliedLine key={line.product_id} catalog={catalog} line={line} />
               ))}
             </LinesCard>
           </Scroll>

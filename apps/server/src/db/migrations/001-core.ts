@@ -129,6 +129,7 @@ export function up(tx: Sql) {
       price_cents integer not null,
       tax_rate integer not null default 0,
       extras_cents bigint not null default 0,
+      missing_cents bigint not null default 0,
       unique (member_id, delivery_date)
     );
     create index basket_by_date on basket (delivery_date, pickup_point_id);
@@ -141,7 +142,15 @@ export function up(tx: Sql) {
       added_qty integer not null default 0 check (added_qty >= 0),
       unit_price_cents integer,
       tax_rate integer,
+      missing_default_qty integer not null default 0,
+      missing_added_qty integer not null default 0,
+      unit_credit_cents integer not null default 0,
+      substitute_id text references product (id),
+      substitute_price_cents integer,
+      substitute_tax_rate integer,
       primary key (basket_id, product_id),
+      check (missing_default_qty between 0 and default_qty),
+      check (missing_added_qty between 0 and added_qty),
       check (default_qty + added_qty <= 10)
     ) without rowid;
 
@@ -171,10 +180,13 @@ export function up(tx: Sql) {
       name text not null,
       unit text not null,
       qty integer not null check (qty between 0 and 10),
-      supplied_qty integer not null check (supplied_qty >= 0),
+      supplied_qty integer not null check (supplied_qty between 0 and qty),
       unit_price_cents integer not null,
       tax_rate integer not null,
       note text,
+      substitute_id text references product (id),
+      substitute_price_cents integer,
+      substitute_tax_rate integer,
       primary key (order_id, product_id)
     ) without rowid;
 

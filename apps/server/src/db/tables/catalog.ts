@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 
 export type MovementKind =
-  'opening' | 'adjustment' | 'count' | 'order' | 'void' | 'extras' | 'return';
+  'opening' | 'adjustment' | 'count' | 'order' | 'void' | 'extras' | 'return' | 'substitute';
 
 export interface CatalogTables {
   category: { id: string; name: string; sort: number; picture: string | null };

@@ -2,6 +2,13 @@ import type { CancelCause, OrderProgress } from '@food-basket/api';
 import type { BasketStatus } from '@food-basket/rules';
 import type { Generated } from 'kysely';
 
+/** One unit of it stands in for each of the line's missing units. */
+interface Substitute {
+  substitute_id: string | null;
+  substitute_price_cents: number | null;
+  substitute_tax_rate: number | null;
+}
+
 export interface SalesTables {
   basket: {
     id: string;
@@ -18,10 +25,12 @@ export interface SalesTables {
     price_cents: number;
     tax_rate: Generated<number>;
     extras_cents: Generated<number>;
+    /** What its missing default units are worth, before the credit is capped. */
+    missing_cents: Generated<number>;
     /** Its member's repeating extras have had their one turn. */
     repeats_added: Generated<boolean>;
   };
-  basket_line: {
+  basket_line: Substitute & {
     basket_id: string;
     product_id: string;
     default_qty: number;
@@ -29,6 +38,10 @@ export interface SalesTables {
     /** These two are set while the line has extras. */
     unit_price_cents: number | null;
     tax_rate: number | null;
+    missing_default_qty: Generated<number>;
+    missing_added_qty: Generated<number>;
+    /** Credited for each missing default unit. */
+    unit_credit_cents: Generated<number>;
   };
   trade_order: {
     id: string;
@@ -46,7 +59,7 @@ export interface SalesTables {
     dated_at: string;
     duplicated_from: string | null;
   };
-  order_line: {
+  order_line: Substitute & {
     order_id: string;
     product_id: string;
     position: number;

@@ -1,10 +1,10 @@
 import { roomForExtras } from '@food-basket/rules';
-import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { chunks } from '../../db/bulk.ts';
 import { type GeneratedNotice, notify } from '../notices/send-notices.ts';
 import { moveStock } from '../stock/ledger.ts';
 import { takeShelf } from '../stock/shelf.ts';
+import { retotalBaskets } from './retotal.ts';
 
 type RepeatOutcome = Awaited<ReturnType<typeof fitRepeats>>[number];
 
@@ -100,17 +100,10 @@ async function storeExtras(context: Context, added: RepeatOutcome[]): Promise<vo
       subject_id: basket_id,
     })),
   );
-  await tx
-    .updateTable('basket')
-    .set({
-      extras_cents: sql`(select sum(added_qty * unit_price_cents) from basket_line where basket_id = basket.id)`,
-    })
-    .where(
-      'id',
-      'in',
-      added.map(({ basket_id }) => basket_id),
-    )
-    .execute();
+  await retotalBaskets(
+    context,
+    added.map(({ basket_id }) => basket_id),
+  );
 
   const repriced = added.filter((each) => each.known_price_cents !== each.product.price_cents);
   for (const [productId, wishes] of Map.groupBy(repriced, (each) => each.product_id)) {

@@ -1,7 +1,8 @@
 import { type BasketDetail, type CancelCause, Refusal } from '@food-basket/api';
+import { soldExtras } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { chunks } from '../../db/bulk.ts';
-import { moveStock } from '../stock/ledger.ts';
+import { movementsBetween, moveStock } from '../stock/ledger.ts';
 import { findBasket, getBasket } from './read-baskets.ts';
 import { settleMembers } from './settle.ts';
 
@@ -19,7 +20,7 @@ export async function cancelOwnBasket(
   return getBasket(context, memberId, id);
 }
 
-/** Cancels settled baskets whatever their status, and returns their extras to stock. */
+/** Cancels settled baskets whatever their status, and returns their extras, bar missing ones, to stock. */
 export async function cancelBaskets(
   context: Context,
   baskets: readonly { id: string; member_id: string }[],
@@ -29,18 +30,13 @@ export async function cancelBaskets(
   for (const ids of chunks(baskets.map((basket) => basket.id))) {
     const extras = await tx
       .selectFrom('basket_line')
-      .select(['basket_id', 'product_id', 'added_qty'])
+      .selectAll()
       .where('basket_id', 'in', ids)
       .where('added_qty', '>', 0)
       .execute();
     await moveStock(
       context,
-      extras.map((line) => ({
-        product_id: line.product_id,
-        delta: line.added_qty,
-        kind: 'return',
-        subject_id: line.basket_id,
-      })),
+      extras.flatMap((line) => movementsBetween(soldExtras(line), [], 'return', line.basket_id)),
     );
     await tx
       .deleteFrom('basket_line')
@@ -49,7 +45,7 @@ export async function cancelBaskets(
       .execute();
     await tx
       .updateTable('basket_line')
-      .set({ added_qty: 0, unit_price_cents: null, tax_rate: null })
+      .set({ added_qty: 0, missing_added_qty: 0, unit_price_cents: null, tax_rate: null })
       .where('basket_id', 'in', ids)
       .where('added_qty', '>', 0)
       .execute();

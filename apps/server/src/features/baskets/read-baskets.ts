@@ -1,10 +1,11 @@
-import type { Basket, BasketDetail } from '@food-basket/api';
+import type { Basket, BasketDetail, BasketLine } from '@food-basket/api';
 import { basketTotals, cancellableUntil, OPEN_STATUSES } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { found } from '../../refusals.ts';
 import { byName } from '../../texts/by-name.ts';
 import { toWallTime } from '../../time.ts';
 import { withAllergens } from '../catalog/products.ts';
+import { SUBSTITUTE_COLUMNS, withSubstitute } from '../catalog/substitutes.ts';
 
 function basketsOf({ tx }: Context, memberId: string) {
   return tx
@@ -75,21 +76,27 @@ export async function getBasket(
 ): Promise<BasketDetail> {
   const row = await findBasket(context, memberId, id);
   const upcoming = row.status === 'cancellable' ? await upcomingRows(context, memberId) : [];
-  const lines = await context.tx
+  return { ...toBasket(context, row, upcoming), lines: await basketLines(context, id) };
+}
+
+async function basketLines({ tx }: Context, id: string): Promise<BasketLine[]> {
+  const lines = await tx
     .selectFrom('basket_line')
     .innerJoin('product', 'product.id', 'product_id')
-    .select([
-      'product_id',
-      'name',
-      'unit',
-      'category_id',
-      'picture',
-      'allergens',
-      'default_qty',
-      'added_qty',
-    ])
-    .select((eb) => eb.fn.coalesce('unit_price_cents', 'price_cents').as('unit_price_cents'))
+    .leftJoin('product as substitute', 'substitute.id', 'substitute_id')
+    .select(['product_id', 'product.name', 'product.unit', 'product.category_id'])
+    .select(['product.picture', 'product.allergens', 'default_qty', 'added_qty'])
+    .select(['missing_default_qty', 'missing_added_qty', ...SUBSTITUTE_COLUMNS])
+    .select((eb) =>
+      eb.fn.coalesce('unit_price_cents', 'product.price_cents').as('unit_price_cents'),
+    )
     .where('basket_id', '=', id)
     .execute();
-  return { ...toBasket(context, row, upcoming), lines: lines.sort(byName).map(withAllergens) };
+  return lines.sort(byName).map(({ missing_default_qty, missing_added_qty, ...line }) => {
+    const missing = missing_default_qty + missing_added_qty;
+    return {
+      ...withSubstitute(withAllergens(line), missing),
+      ...(missing > 0 && { missing_default_qty, missing_added_qty }),
+    };
+  });
 }

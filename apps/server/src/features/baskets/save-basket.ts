@@ -1,14 +1,25 @@
 import { type BasketDetail, type BasketExtras, Refusal } from '@food-basket/api';
-import { extrasTotal, MAX_UNITS, roomForExtras } from '@food-basket/rules';
+import { extrasTotal, MAX_UNITS, roomForExtras, soldExtras, withExtras } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { insertAll } from '../../db/bulk.ts';
-import { moveStock } from '../stock/ledger.ts';
+import { movementsBetween, moveStock } from '../stock/ledger.ts';
 import { takeShelf } from '../stock/shelf.ts';
 import { findBasket, getBasket } from './read-baskets.ts';
 import { markRepeats } from './repeats.ts';
 import { settleMembers } from './settle.ts';
 
-const NO_LINE = { default_qty: 0, added_qty: 0, unit_price_cents: null, tax_rate: null };
+const NO_LINE = {
+  default_qty: 0,
+  added_qty: 0,
+  unit_price_cents: null,
+  tax_rate: null,
+  missing_default_qty: 0,
+  missing_added_qty: 0,
+  unit_credit_cents: 0,
+  substitute_id: null,
+  substitute_price_cents: null,
+  substitute_tax_rate: null,
+};
 
 /** Sets the extras of a member's editable basket, and which of them repeat. */
 export async function saveBasket(
@@ -43,7 +54,7 @@ async function setExtras(
   const stored = new Map(storedLines.map((line) => [line.product_id, line]));
   const changes = lines
     .map(({ product_id, added_qty }) => {
-      const before = stored.get(product_id) ?? NO_LINE;
+      const before = stored.get(product_id) ?? { ...NO_LINE, basket_id: id, product_id };
       return { product_id, added_qty, before, qty: added_qty - before.added_qty };
     })
     .filter((change) => change.qty !== 0);
@@ -68,10 +79,7 @@ async function setExtras(
     const { price_cents, tax_rate } = shelf.product(product_id);
     // The price is fixed when extras are first saved, and stays until they go back to 0.
     return {
-      basket_id: id,
-      product_id,
-      default_qty: before.default_qty,
-      added_qty,
+      ...withExtras(before, added_qty),
       unit_price_cents: added_qty > 0 ? (before.unit_price_cents ?? price_cents) : null,
       tax_rate: added_qty > 0 ? (before.tax_rate ?? tax_rate) : null,
     };
@@ -89,12 +97,12 @@ async function setExtras(
   );
   await moveStock(
     context,
-    changes.map(({ product_id, qty }) => ({
-      product_id,
-      delta: -qty,
-      kind: 'extras',
-      subject_id: id,
-    })),
+    movementsBetween(
+      changes.flatMap(({ before }) => soldExtras(before)),
+      changedLines.flatMap(soldExtras),
+      'extras',
+      id,
+    ),
   );
 
   const extras_cents = extrasTotal([

@@ -36,7 +36,8 @@ const checks: Check[] = [
   agreement(
     'Order totals against their lines',
     `select 'The total of order ' || id as subject, total_cents as stored,
-      (select sum(cast(supplied_qty as bigint) * unit_price_cents) from order_line
+      (select sum(cast(supplied_qty as bigint) * unit_price_cents
+        + (qty - supplied_qty) * coalesce(substitute_price_cents, 0)) from order_line
         where order_id = trade_order.id) as worked_out
     from trade_order
     union all
@@ -47,8 +48,14 @@ const checks: Check[] = [
   agreement(
     'Basket extras against their lines',
     `select 'The extras total of basket ' || id as subject, extras_cents as stored,
-      (select sum(cast(added_qty as bigint) * unit_price_cents) from basket_line
+      (select sum(cast(added_qty - missing_added_qty as bigint) * unit_price_cents
+        + missing_added_qty * coalesce(substitute_price_cents, 0)) from basket_line
         where basket_id = basket.id) as worked_out
+    from basket
+    union all
+    select 'The value of what is missing from basket ' || id, missing_cents,
+      (select sum(cast(missing_default_qty as bigint) * unit_credit_cents) from basket_line
+        where basket_id = basket.id)
     from basket`,
   ),
 ];

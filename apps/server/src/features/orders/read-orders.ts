@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import { newestFirst } from '../../db/paging.ts';
 import { found } from '../../refusals.ts';
 import { toWallTime } from '../../time.ts';
+import { SUBSTITUTE_COLUMNS, withSubstitute } from '../catalog/substitutes.ts';
 
 export function selectOrders({ tx }: Context) {
   return tx
@@ -43,13 +44,16 @@ export async function findOrder(
   return found(clientId && order?.client_id !== clientId ? undefined : order, 'order');
 }
 
-export function orderLines({ tx }: Context, orderId: string): Promise<OrderLine[]> {
-  return tx
+export async function orderLines({ tx }: Context, orderId: string): Promise<OrderLine[]> {
+  const lines = await tx
     .selectFrom('order_line')
-    .select(['product_id', 'name', 'unit', 'qty', 'supplied_qty', 'unit_price_cents', 'note'])
+    .leftJoin('product as substitute', 'substitute.id', 'substitute_id')
+    .select(['product_id', 'order_line.name', 'order_line.unit', 'qty', 'supplied_qty'])
+    .select(['unit_price_cents', 'note', ...SUBSTITUTE_COLUMNS])
     .where('order_id', '=', orderId)
     .orderBy('position')
     .execute();
+  return lines.map((line) => withSubstitute(line, line.qty - line.supplied_qty));
 }
 
 export async function getOrder(

@@ -47,7 +47,7 @@ export async function duplicateOrder(
   const order = await findOrder(context, id, client.id);
   if (order.status !== 'placed')
     throw new Refusal('not_placed', 'Only a placed order can be duplicated');
-  const lines = (await orderLines(context, id)).filter((line) => line.qty > 0);
+  const lines = await orderLines(context, id);
   return replaceSavedOrder(context, client, {
     lines,
     shelf: await takeShelf(context, 'trade', lines),

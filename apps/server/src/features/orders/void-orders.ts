@@ -1,8 +1,9 @@
 import { type OrderDetail, Refusal } from '@food-basket/api';
+import { soldOn } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { chunks } from '../../db/bulk.ts';
 import { notify } from '../notices/send-notices.ts';
-import { moveStock } from '../stock/ledger.ts';
+import { movementsBetween, moveStock } from '../stock/ledger.ts';
 import { findOrder, getOrder } from './read-orders.ts';
 
 /** Voids one order and tells its client. Voiding twice changes nothing. */
@@ -30,18 +31,13 @@ export async function voidOrders(context: Context, orderIds: readonly string[]):
     const lines = await tx
       .selectFrom('order_line')
       .innerJoin('trade_order', 'trade_order.id', 'order_id')
-      .select(['order_id', 'product_id', 'supplied_qty'])
+      .selectAll('order_line')
       .where('order_id', 'in', ids)
       .where('voided_at', 'is', null)
       .execute();
     await moveStock(
       context,
-      lines.map((line) => ({
-        product_id: line.product_id,
-        delta: line.supplied_qty,
-        kind: 'void',
-        subject_id: line.order_id,
-      })),
+      lines.flatMap((line) => movementsBetween(soldOn(line), [], 'void', line.order_id)),
     );
     await tx
       .updateTable('trade_order')

@@ -1,15 +1,26 @@
-import { MAX_UNITS } from '@food-basket/rules';
-import { sql } from 'kysely';
+import { MAX_UNITS, soldExtras, withExtras } from '@food-basket/rules';
+import { type Expression, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { chunks } from '../../db/bulk.ts';
+import { retotalBaskets } from '../baskets/retotal.ts';
 import { notify } from '../notices/send-notices.ts';
-import { moveStock } from '../stock/ledger.ts';
+import { movementsBetween, moveStock } from '../stock/ledger.ts';
 
 function contentsOf({ tx }: Context, planId: string, week: string) {
   return tx
     .selectFrom('plan_line')
     .where('plan_line.week', '=', week)
     .where('plan_line.plan_id', '=', planId);
+}
+
+/** Lowering a quantity gives up its missing units first. */
+function stillMissing(column: 'default_qty' | 'added_qty', next: Expression<unknown>) {
+  const [before, missing] = [
+    sql.ref(`basket_line.${column}`),
+    sql.ref(`basket_line.missing_${column}`),
+  ];
+  return sql<number>`case when ${next} >= ${before} then ${missing}
+    when ${next} > ${before} - ${missing} then ${next} - (${before} - ${missing}) else 0 end`;
 }
 
 /** Gives baskets a delivery's default contents, and keeps their extras. Returns the members who lost some. */
@@ -32,7 +43,7 @@ export async function fillBaskets(
       .execute();
     await tx
       .updateTable('basket_line')
-      .set({ default_qty: 0 })
+      .set({ default_qty: 0, missing_default_qty: 0 })
       .where('basket_id', 'in', ids)
       .where('default_qty', '>', 0)
       .where('product_id', 'not in', contents.select('product_id'))
@@ -49,10 +60,23 @@ export async function fillBaskets(
       .onConflict((conflict) =>
         conflict
           .columns(['basket_id', 'product_id'])
-          .doUpdateSet((eb) => ({ default_qty: eb.ref('excluded.default_qty') }))
+          .doUpdateSet((eb) => ({
+            default_qty: eb.ref('excluded.default_qty'),
+            missing_default_qty: stillMissing('default_qty', eb.ref('excluded.default_qty')),
+          }))
           .whereRef('basket_line.default_qty', '!=', 'excluded.default_qty'),
       )
       .execute();
+    const credited = await tx
+      .selectFrom('basket')
+      .select('id')
+      .where('id', 'in', ids)
+      .where('missing_cents', '>', 0)
+      .execute();
+    await retotalBaskets(
+      context,
+      credited.map(({ id }) => id),
+    );
   }
   return told;
 }
@@ -65,15 +89,8 @@ async function trimExtras(context: Context, ids: string[], planId: string, week:
     .innerJoin('basket_line', 'basket_line.product_id', 'plan_line.product_id')
     .innerJoin('basket', 'basket.id', 'basket_id')
     .innerJoin('product', 'product.id', 'plan_line.product_id')
-    .select([
-      'basket_id',
-      'member_id',
-      'delivery_date',
-      'plan_line.product_id',
-      'name',
-      'added_qty',
-      room.as('kept'),
-    ])
+    .selectAll('basket_line')
+    .select(['member_id', 'delivery_date', 'name', room.as('kept')])
     .where('basket_id', 'in', ids)
     .where('added_qty', '>', room)
     .execute();
@@ -81,18 +98,24 @@ async function trimExtras(context: Context, ids: string[], planId: string, week:
 
   await moveStock(
     context,
-    excess.map(({ product_id, added_qty, kept, basket_id }) => ({
-      product_id,
-      delta: added_qty - kept,
-      kind: 'return',
-      subject_id: basket_id,
-    })),
+    excess.flatMap((line) =>
+      movementsBetween(
+        soldExtras(line),
+        soldExtras(withExtras(line, line.kept)),
+        'return',
+        line.basket_id,
+      ),
+    ),
   );
   for (const [productId, lines] of Map.groupBy(excess, (line) => line.product_id)) {
     const kept = lines[0]?.kept;
     await tx
       .updateTable('basket_line')
-      .set({ added_qty: kept, ...(kept === 0 && { unit_price_cents: null, tax_rate: null }) })
+      .set({
+        added_qty: kept,
+        missing_added_qty: stillMissing('added_qty', sql.val(kept)),
+        ...(kept === 0 && { unit_price_cents: null, tax_rate: null }),
+      })
       .where(
         'basket_id',
         'in',
@@ -101,16 +124,10 @@ async function trimExtras(context: Context, ids: string[], planId: string, week:
       .where('product_id', '=', productId)
       .execute();
   }
-  await tx
-    .updateTable('basket')
-    .set((eb) => ({
-      extras_cents: eb
-        .selectFrom('basket_line')
-        .select(sql<number>`coalesce(sum(added_qty * unit_price_cents), 0)`.as('cents'))
-        .whereRef('basket_id', '=', 'basket.id'),
-    }))
-    .where('id', 'in', [...new Set(excess.map((line) => line.basket_id))])
-    .execute();
+  await retotalBaskets(
+    context,
+    excess.map((line) => line.basket_id),
+  );
 
   const byMember = [...Map.groupBy(excess, (line) => line.member_id)];
   await notify(

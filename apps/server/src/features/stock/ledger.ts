@@ -1,4 +1,5 @@
 import { Refusal } from '@food-basket/api';
+import { type Sold, stockChanges } from '@food-basket/rules';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { chunks, insertAll } from '../../db/bulk.ts';
@@ -14,6 +15,16 @@ export interface Movement {
   /** The order or the basket that moves it. */
   subject_id?: string;
   reason?: string | undefined;
+}
+
+/** The movements that follow when what a basket or an order has bought changes. */
+export function movementsBetween(
+  before: readonly Sold[],
+  after: readonly Sold[],
+  kind: MovementKind,
+  subject_id: string,
+): Movement[] {
+  return stockChanges(before, after).map((change) => ({ ...change, kind, subject_id }));
 }
 
 export function outOfStock(productIds: string[]): Refusal {
