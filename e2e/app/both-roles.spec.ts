@@ -86,10 +86,7 @@ test('what a member and a chef do in a co-op entered from empty is all there aft
   await button(kitchen, 'Place order').click();
   await order(/Placed.*€6.00|€6.00.*Placed/).click();
   await button(kitchen, 'Duplicate').click();
-  await kitchen
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Duplicate/ })
-    .click();
+  await button(kitchen, 'Yes, duplicate').click();
   await expect(button(kitchen, 'Accept')).toBeEnabled();
 
   await coop.stop();
