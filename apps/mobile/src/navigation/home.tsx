@@ -3,12 +3,8 @@ import { useProfile } from '@/data/session';
 
 const homes = { member: '/baskets', trade: '/pos' } as const;
 
-/** The first tab of the person's role. */
-export function useHome() {
-  const profile = useProfile();
-  return profile ? homes[profile.role] : '/sign-in';
-}
-
+/** Leads to the first tab of the person's role. */
 export function Home() {
-  return <Redirect href={useHome()} />;
+  const profile = useProfile();
+  return <Redirect href={profile ? homes[profile.role] : '/sign-in'} />;
 }

@@ -8,13 +8,14 @@ import { onAuthStateChange, useProfile } from '@/data/session';
 import { useConnection } from '@/data/use-connection';
 import { currency } from '@/data/use-formats';
 import { useRead } from '@/data/use-read';
+import { useSendingKeys } from '@/data/writes';
+import { followReleases } from '@/device/releases';
 import { speak } from '@/i18n';
 import { ConfirmHost, dropQuestion } from '@/ui/confirm';
 import { Failed } from '@/ui/states';
 import { t } from '@/ui/texts';
 import { fonts, useColors } from '@/ui/theme';
 import { dismissToasts, ToastHost } from '@/ui/toast';
-import { useHome } from './home';
 // Loaded at launch: a write from before a restart may be confirmed before its screen opens.
 import '@/features/orders/consequences';
 import '@/features/profile/use-update-profile';
@@ -26,10 +27,12 @@ onAuthStateChange(() => {
   dropQuestion();
 });
 
+followReleases(() => useSendingKeys.getState().length > 0);
+
 export function RootLayout() {
   const colors = useColors();
   const profile = useProfile();
-  const home = useHome();
+  const home = profile ? `(${profile.role})` : '(signed-out)';
   const [fontsLoaded, fontError] = useFonts(fonts);
   const coopCurrency = useRead('getCoop').data?.currency;
   useConnection();

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { Pressable, ScrollView } from 'react-native';
 import { Icon, type IconShape } from './icon';
 import { Text } from './text';
-import { pressedLook, radius, space, touchTarget, useColors } from './theme';
+import { pressedLook, space, touchTarget, useColors } from './theme';
 
 type Props = {
   label: string;
-  selected: boolean;
+  selected?: boolean;
   onPress: () => void;
   icon?: IconShape;
   /** A checkbox when several can be on at once. */
-  role?: 'radio' | 'checkbox';
+  role?: 'radio' | 'checkbox' | 'button';
 };
 
 export function Chip({ label, selected, onPress, icon, role = 'radio' }: Props) {
@@ -25,12 +25,14 @@ export function Chip({ label, selected, onPress, icon, role = 'radio' }: Props) 
         {
           minHeight: touchTarget,
           minWidth: touchTarget,
+          maxWidth: '100%',
+          paddingVertical: space.xs,
           flexDirection: 'row',
           alignItems: 'center',
           justifyContent: 'center',
           gap: space.xs + 2,
           paddingHorizontal: space.lg,
-          borderRadius: radius.pill,
+          borderRadius: touchTarget / 2,
           backgroundColor: selected ? colors.leaf : colors.sunken,
         },
         pressed && pressedLook,

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { FlatList, type FlatListProps, ScrollView, View } from 'react-native';
 import { RefreshControl } from './refresh-control';
@@ -22,28 +21,31 @@ function useRefreshControl({ onRefresh }: Refreshable) {
 const padding = { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl };
 const Gap = () => <View style={{ height: space.md }} />;
 
-type ListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> &
+type ListProps<Item> = Omit<FlatListProps<Item>, 'onRefresh'> &
   Refreshable & {
     /** The list returns to its top when this changes, as it should for a new search. */
     topWhen?: string;
-    ref?: Ref<FlashListRef<Item>>;
+    ref?: Ref<FlatList<Item>>;
   };
 
 /** A screen's rows. Only those in view exist, and pulling down refreshes. */
 export function List<Item>({ onRefresh, topWhen, ref, ...rest }: ListProps<Item>) {
-  const list = useRef<FlashListRef<Item>>(null);
-  useImperativeHandle(ref, () => list.current as FlashListRef<Item>);
+  const list = useRef<FlatList<Item>>(null);
+  useImperativeHandle(ref, () => list.current as FlatList<Item>);
   useEffect(() => {
-    if (topWhen !== undefined) list.current?.scrollToTop({ animated: false });
+    if (topWhen !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [topWhen]);
   return (
-    <FlashList
+    <FlatList
       ref={list}
       contentContainerStyle={padding}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
-      // New rows arrive at the top, and must be seen.
-      maintainVisibleContentPosition={{ disabled: true }}
+      // Small batches keep scrolling smooth on a slow phone. Rows are not recycled, because
+      // that shuffles the order in which a keyboard or a screen reader meets them in a browser.
+      windowSize={5}
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
       refreshControl={useRefreshControl({ onRefresh })}
       {...rest}
     />

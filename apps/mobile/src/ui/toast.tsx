@@ -1,6 +1,7 @@
+import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { Toaster, toast } from 'sonner-native';
 import { t } from './texts';
-import { radius, space, touchTarget, typeScale, useColors } from './theme';
+import { radius, touchTarget, typeScale, useColors } from './theme';
 
 // The text is the id, so that pressing twice does not pile up two of the same.
 export const showSuccess = (message: string) => toast.success(message, { id: message });
@@ -23,12 +24,17 @@ export const showError = (message: string, retry?: () => void) =>
 
 export const dismissToasts = () => toast.dismiss();
 
+/** Clear of a screen's main action and the tabs under it. */
+const ABOVE_THE_BARS = 160;
+
 export function ToastHost() {
   const colors = useColors();
   return (
     <Toaster
-      position="top-center"
-      offset={space.sm}
+      position="bottom-center"
+      offset={ABOVE_THE_BARS}
+      // Unlike its own, these also run in a browser.
+      animation={{ enter: FadeInDown, exit: FadeOut }}
       toastOptions={{
         style: {
           backgroundColor: colors.surface,

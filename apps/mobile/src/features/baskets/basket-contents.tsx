@@ -1,5 +1,5 @@
 import type { BasketDetail } from '@food-basket/api';
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlatList } from 'react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -35,7 +35,7 @@ export function BasketContents({
 }: OpenBasket & { basket: BasketDetail }) {
   const t = useTexts();
   const { height } = useWindowDimensions();
-  const list = useRef<FlashListRef<AddOnRow>>(null);
+  const list = useRef<FlatList<AddOnRow>>(null);
   // A browser reports changes of size but not of position, so the add-ons' top is measured as a height.
   const addOnsTop = useRef(0);
   const showAddOns = (animated: boolean) =>
@@ -122,7 +122,6 @@ export function BasketContents({
         data={addOns.rows}
         onRefresh={read.refresh}
         keyExtractor={(row) => (isItem(row) ? row.product_id : row.id)}
-        getItemType={(row) => (isItem(row) ? 'item' : 'heading')}
         renderItem={({ item: row }) =>
           isItem(row) ? (
             rowOf(row)
@@ -133,9 +132,9 @@ export function BasketContents({
           )
         }
         ListHeaderComponent={header}
-        ListEmptyComponent={addOns.isFiltered ? <Text color="muted">{t('noProducts')}</Text> : null}
+        ListEmptyComponent={addOns.isFiltered ? <Text color="muted">{t('noProducts')}</Text> : undefined}
         // Few results must not pull the search field back down the screen.
-        ListFooterComponent={addOns.isFiltered ? <View style={{ height: height * 0.7 }} /> : null}
+        ListFooterComponent={addOns.isFiltered ? <View style={{ height: height * 0.7 }} /> : undefined}
       />
       {opened && (
         <Sheet title={opened.name} onClose={() => setOpened(undefined)}>

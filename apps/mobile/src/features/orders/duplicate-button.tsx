@@ -27,6 +27,7 @@ export function DuplicateButton({ id }: { id: string }) {
 
   return (
     <Button
+      grow
       icon={Copy}
       label={t('duplicate')}
       busy={duplicating.busy}

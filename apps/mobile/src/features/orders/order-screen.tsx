@@ -4,13 +4,16 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useFormats } from '@/data/use-formats';
 import { useRead } from '@/data/use-read';
 import { useCatalog } from '@/features/pos/use-catalog';
+import { RepeatButton } from '@/features/standing-orders/repeat-button';
 import { Callout } from '@/ui/callout';
 import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
 import { Scroll } from '@/ui/list';
 import { MenuRow } from '@/ui/menu-row';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Heading } from '@/ui/text';
+import { useStacked } from '@/ui/theme';
 import { DuplicateButton } from './duplicate-button';
 import { LinesCard } from './lines-card';
 import { OrderBadge } from './order-badge';
@@ -20,6 +23,7 @@ import { useTexts } from './texts';
 
 export function OrderScreen() {
   const t = useTexts();
+  const stacked = useStacked();
   const { id } = useLocalSearchParams<{ id: string }>();
   const read = useRead('getOrder', { params: { id } });
   const catalog = useCatalog().data;
@@ -27,9 +31,22 @@ export function OrderScreen() {
   const order = read.data?.status === 'placed' ? read.data : undefined;
   const isSaved = useRead('listOrders').data?.saved_order_id === id;
   if (isSaved && !order) return <Redirect href="/edit-order" />;
+  const repeat = order && catalog && <RepeatButton order={order} catalog={catalog} />;
 
   return (
-    <Screen back title={t('order')} read={read} footer={order && <DuplicateButton id={id} />}>
+    <Screen
+      back
+      title={t('order')}
+      read={read}
+      footer={
+        order && (
+          <Row wrap>
+            {!stacked && repeat}
+            <DuplicateButton id={id} />
+          </Row>
+        )
+      }
+    >
       <Loaded read={{ ...read, data: order }}>
         {(order) => (
           <Scroll onRefresh={read.refresh}>
@@ -39,6 +56,7 @@ export function OrderScreen() {
                 <SuppliedLine key={line.product_id} catalog={catalog} line={line} />
               ))}
             </LinesCard>
+            {stacked && <Row>{repeat}</Row>}
           </Scroll>
         )}
       </Loaded>

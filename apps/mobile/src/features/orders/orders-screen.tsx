@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { usePagedRead } from '@/data/use-read';
+import { StandingCards } from '@/features/standing-orders/standing-cards';
 import { useTexts as useTabTexts } from '@/navigation/texts';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -29,6 +30,7 @@ export function OrdersScreen() {
             ListHeaderComponent={
               <Column gap="md" style={{ paddingBottom: space.md }}>
                 <ShortfallWarnings />
+                <StandingCards />
               </Column>
             }
             ListEmptyComponent={

@@ -4,7 +4,7 @@ import { describeError } from '@/data/errors';
 import { t as dataText } from '@/data/texts';
 import { useFormats } from '@/data/use-formats';
 import { useWrite } from '@/data/use-write';
-import { type Line, toWanted } from '@/features/pos/lines';
+import { type Line, pricesOf, toWanted } from '@/features/pos/lines';
 import { edits } from '@/features/pos/selection';
 import { t as productText } from '@/features/products/texts';
 import { confirmNewPrices } from '@/features/products/warnings';
@@ -89,9 +89,7 @@ export function useCheckout({ lines, base, point, date }: Checkout) {
           : { lines: wanted }),
         pickup_point_id: point.id,
         pickup_date: date,
-        expected_prices: Object.fromEntries(
-          shown.map((line) => [line.product_id, line.unit_price_cents]),
-        ),
+        expected_prices: pricesOf(shown),
       },
     });
   }

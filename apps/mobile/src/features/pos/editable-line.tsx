@@ -46,8 +46,7 @@ export function EditableLine({
   children,
 }: Props) {
   const { money, pricePer } = useFormats();
-  // By id, because a list hands this row to another product as it scrolls.
-  const [noting, setNoting] = useState<string>();
+  const [noting, setNoting] = useState(false);
   const product = catalog.find(line.product_id);
   const price = pricePer(line.unit_price_cents, line.unit);
 
@@ -61,12 +60,12 @@ export function EditableLine({
       <LineRow
         name={line.name}
         picture={catalog.pictureOf(product)}
-        detail={showTotal ? `${price} · ${money(line.qty * line.unit_price_cents)}` : price}
+        detail={showTotal ? `${price}\n${money(line.qty * line.unit_price_cents)}` : price}
         allergens={product?.allergens}
         note={line.note}
         warning={stockWarning(catalog, line)}
         dimmed={!product?.stock}
-        onPress={() => disabled || setNoting(line.product_id)}
+        onPress={() => disabled || setNoting(true)}
         end={
           <Stepper
             name={line.name}
@@ -79,12 +78,12 @@ export function EditableLine({
       >
         {children}
       </LineRow>
-      {noting === line.product_id && (
+      {noting && (
         <NoteSheet
           line={line}
           product={product}
           onDone={(note) => {
-            setNoting(undefined);
+            setNoting(false);
             if (note !== line.note) onChange({ ...line, note });
           }}
         />

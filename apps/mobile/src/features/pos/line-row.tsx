@@ -9,6 +9,9 @@ import { Picture } from '@/ui/picture';
 import { Text } from '@/ui/text';
 import { pressedLook, space, touchTarget, useStacked } from '@/ui/theme';
 
+/** Where a row's text begins, after its picture. */
+export const TEXT_INSET = 64;
+
 type Props = {
   name: string;
   picture: string | null;
@@ -77,7 +80,7 @@ export function LineRow({
         {end}
       </Row>
       {note && (
-        <Row style={{ paddingLeft: stacked ? 0 : 64 }}>
+        <Row style={{ paddingLeft: stacked ? 0 : TEXT_INSET }}>
           <Icon icon={MessageSquareText} color="leaf" size={16} />
           <Text variant="detail" color="leaf">
             {note}

@@ -33,3 +33,7 @@ export const sameLines = (some: Line[], others: Line[]) =>
       (other) => other.product_id === product_id && other.qty === qty && other.note === note,
     ),
   );
+
+/** The prices that the screen shows, which are the only ones the client may be charged. */
+export const pricesOf = (lines: Line[]) =>
+  Object.fromEntries(lines.map((line) => [line.product_id, line.unit_price_cents]));

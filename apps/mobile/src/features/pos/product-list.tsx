@@ -12,12 +12,19 @@ import { DivergedQuestion } from './diverged-question';
 import { NoLongerSold } from './no-longer-sold';
 import { ProductRow } from './product-row';
 import type { Saved } from './selection';
-import { ALL, type ListRow, rowsOf, searchShelves, USUALS, useShelves, usualRows } from './shelves';
+import {
+  ALL,
+  allRows,
+  type ListRow,
+  searchShelves,
+  USUALS,
+  useShelves,
+  usualRows,
+} from './shelves';
 import { useTexts } from './texts';
 import type { Catalog } from './use-catalog';
 
 const keyOf = (row: ListRow) => row.key;
-const kindOf = (row: ListRow) => ('heading' in row ? 'heading' : 'product');
 
 type Props = { catalog: Catalog; saved: Saved; onRefresh: () => Promise<unknown> };
 
@@ -40,8 +47,10 @@ export function ProductList({ catalog, saved, onRefresh }: Props) {
   const shownChip = useDeferredValue(chip);
   const rows = useMemo(() => {
     if (shownQuery) return searchShelves(shelves, shownQuery);
-    return shownChip === USUALS ? usualRows(catalog, usuals ?? []) : rowsOf(shelves, shownChip);
-  }, [catalog, shelves, usuals, shownQuery, shownChip]);
+    if (shownChip === USUALS) return usualRows(catalog, usuals ?? []);
+    const shelf = shelves.find(({ id }) => id === shownChip);
+    return shelf?.rows ?? allRows(shelves, { name: t('savedOrder'), lines: saved.lines });
+  }, [catalog, shelves, usuals, saved.lines, shownQuery, shownChip, t]);
 
   const renderRow = useCallback(
     ({ item }: { item: ListRow }) =>
@@ -81,11 +90,10 @@ export function ProductList({ catalog, saved, onRefresh }: Props) {
       {!stacked && filters}
       <List
         data={rows}
-        topWhen={`${shownChip} ${shownQuery}`}
+        topWhen={`${shownChip} ${shownQuery} ${saved.id}`}
         keyExtractor={keyOf}
-        getItemType={kindOf}
         renderItem={renderRow}
-        ItemSeparatorComponent={null}
+        ItemSeparatorComponent={undefined}
         onRefresh={onRefresh}
         ListHeaderComponent={
           <>

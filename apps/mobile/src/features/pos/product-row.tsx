@@ -1,17 +1,14 @@
 import type { Usual } from '@food-basket/api';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { memo } from 'react';
-import { Button } from '@/ui/button';
 import { EditableLine, withinStock } from './editable-line';
 import type { Line } from './lines';
 import { type Saved, selectLine, useLine } from './selection';
-import { useTexts } from './texts';
 import type { Catalog } from './use-catalog';
+import { UsualOffer } from './usual-offer';
 
 type Props = { catalog: Catalog; saved: Saved; blank: Line; usual?: Usual };
 
 export const ProductRow = memo(function ProductRow({ catalog, saved, blank, usual }: Props) {
-  const t = useTexts();
   const { qty, note } = useLine(saved, blank.product_id) ?? blank;
   const line = { ...blank, qty, note };
 
@@ -31,17 +28,8 @@ export const ProductRow = memo(function ProductRow({ catalog, saved, blank, usua
       disabled={saved.loading}
       onChange={(changed) => selectLine(saved, changed)}
     >
-      {usual && qty === 0 && Boolean(catalog.find(blank.product_id)?.stock) && (
-        <Button
-          kind="secondary"
-          icon={RotateCcw}
-          label={t(usual.note ? 'asLastTimeWithNote' : 'asLastTime', {
-            qty: usual.qty,
-            note: usual.note ?? '',
-          })}
-          disabled={saved.loading}
-          onPress={() => repeat(usual)}
-        />
+      {usual && !saved.loading && qty === 0 && Boolean(catalog.find(blank.product_id)?.stock) && (
+        <UsualOffer usual={usual} onPress={() => repeat(usual)} />
       )}
     </EditableLine>
   );

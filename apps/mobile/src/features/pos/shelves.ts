@@ -35,9 +35,14 @@ export function searchShelves(shelves: Shelf[], query: string) {
     });
 }
 
-export function rowsOf(shelves: Shelf[], chip: string): ListRow[] {
-  if (chip !== ALL) return shelves.find(({ id }) => id === chip)?.rows ?? [];
-  return shelves.flatMap(({ id, name, rows }) => [{ key: id, heading: name }, ...rows]);
+/** Every product by category, after those of the saved order, which would otherwise be hard to find. */
+export function allRows(shelves: Shelf[], saved: { name: string; lines: Line[] }): ListRow[] {
+  const savedIds = new Set(saved.lines.map((line) => line.product_id));
+  const isSaved = ({ key }: Searchable) => savedIds.has(key);
+  return [
+    { id: 'saved', name: saved.name, rows: shelves.flatMap(({ rows }) => rows.filter(isSaved)) },
+    ...shelves.map((shelf) => ({ ...shelf, rows: shelf.rows.filter((row) => !isSaved(row)) })),
+  ].flatMap(({ id, name, rows }) => (rows.length ? [{ key: id, heading: name }, ...rows] : []));
 }
 
 export function usualRows(catalog: Catalog, usuals: Usual[]): ListRow[] {

@@ -1,0 +1,1 @@
+export { StandingOrderScreen as default } from '@/features/standing-orders/standing-order-screen';

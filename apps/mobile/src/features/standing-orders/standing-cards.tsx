@@ -1,0 +1,36 @@
+import type { StandingOrder } from '@food-basket/api';
+import { router } from 'expo-router';
+import Pause from 'lucide-react-native/icons/pause';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useFormats } from '@/data/use-formats';
+import { useRead } from '@/data/use-read';
+import { Card } from '@/ui/card';
+import { MenuRow } from '@/ui/menu-row';
+import { space } from '@/ui/theme';
+import { useTexts } from './texts';
+
+/** When it is next placed, or why it is not. */
+export function useDescribeNext() {
+  const t = useTexts();
+  const { shortDay } = useFormats();
+  return ({ paused, next }: StandingOrder) =>
+    next ? t('next', { day: shortDay(next.pickup_date) }) : t(paused ? 'paused' : 'noNext');
+}
+
+export function StandingCards() {
+  const t = useTexts();
+  const { weekday, shortWeekday } = useFormats();
+  const describeNext = useDescribeNext();
+  return useRead('listStandingOrders').data?.items.map((order) => (
+    <Card key={order.id} ground="paleLeaf" border="paleLeaf" style={{ paddingVertical: space.md }}>
+      <MenuRow
+        icon={order.paused ? Pause : Repeat}
+        label={t('standingOn', {
+          days: order.weekdays.map(order.weekdays.length > 1 ? shortWeekday : weekday).join(', '),
+        })}
+        detail={describeNext(order)}
+        onPress={() => router.navigate(`/standing-order/${order.id}`)}
+      />
+    </Card>
+  ));
+}

@@ -1,0 +1,5 @@
+export { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+export * from './app';
+export { startCoop } from './coop';
+export * from './network';
+export { phone } from './phone';

@@ -1,0 +1,31 @@
+import { DatabaseSync } from 'node:sqlite';
+
+const fresh = () => ({
+  database: new DatabaseSync(':memory:'),
+  keychain: new Map(),
+  locales: ['en-GB'],
+  /** 'granted', 'denied' or 'undetermined', and what the person answers when asked. */
+  permission: 'undetermined',
+  answer: 'granted',
+  /** Notifications that were raised, and those that wait for their time. */
+  shown: [],
+  scheduled: [],
+  online: true,
+  /** Every request of the app's, as `POST /orders/place`, with its headers. */
+  requests: [],
+  faults: [],
+  listeners: { network: new Set(), appState: new Set(), tap: new Set() },
+  /** Counts launches, so that an app which was closed hears no more answers. */
+  run: 0,
+});
+
+/** What stands in for the hardware. It outlives a restart of the app, and is new for each test. */
+export const phone = fresh();
+
+export const resetPhone = () => Object.assign(phone, fresh(), { run: phone.run + 1 });
+
+export function listen(kind, listener) {
+  const listeners = phone.listeners[kind];
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
