@@ -1,7 +1,7 @@
 import type { BasketDetail } from '@food-basket/api';
-import type { FlatList } from 'react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useMemo, useRef, useState } from 'react';
+import type { FlatList } from 'react-native';
 import { useWindowDimensions, View } from 'react-native';
 import { describeError } from '@/data/errors';
 import { useRead } from '@/data/use-read';
@@ -132,9 +132,13 @@ export function BasketContents({
           )
         }
         ListHeaderComponent={header}
-        ListEmptyComponent={addOns.isFiltered ? <Text color="muted">{t('noProducts')}</Text> : undefined}
+        ListEmptyComponent={
+          addOns.isFiltered ? <Text color="muted">{t('noProducts')}</Text> : undefined
+        }
         // Few results must not pull the search field back down the screen.
-        ListFooterComponent={addOns.isFiltered ? <View style={{ height: height * 0.7 }} /> : undefined}
+        ListFooterComponent={
+          addOns.isFiltered ? <View style={{ height: height * 0.7 }} /> : undefined
+        }
       />
       {opened && (
         <Sheet title={opened.name} onClose={() => setOpened(undefined)}>
