@@ -13,6 +13,11 @@ const stall: PageEntry[] = [
 
 const people: PageEntry[] = [];
 
+const money: PageEntry[] = [
+  linked('/balances', 'Balances', icons.Wallet, () => import('./features/billing/balances-page.tsx')),
+  linked('/statements', 'Statements', icons.ReceiptText, () => import('./features/billing/statements-page.tsx')),
+];
+
 const setUp: PageEntry[] = [
   linked('/plans', 'Basket plans', icons.ShoppingBasket, () => import('./features/plans/page.tsx')),
   linked('/closures', 'Closures', icons.CalendarOff, () => import('./features/closures/page.tsx')),
@@ -40,6 +45,7 @@ export const sections = [
   { title: 'The week', pages: week },
   { title: 'The stall', pages: stall },
   { title: 'People', pages: people },
+  { title: 'Money', pages: money },
   { title: 'The co-op', pages: setUp },
 ];
 

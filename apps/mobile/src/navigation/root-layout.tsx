@@ -59,6 +59,10 @@ export function RootLayout() {
           <Stack.Protected guard={profile?.role === 'trade'} redirectTo={home}>
             <Stack.Screen name="(trade)" />
           </Stack.Protected>
+          <Stack.Protected guard={!!profile} redirectTo={home}>
+            <Stack.Screen name="balance" />
+            <Stack.Screen name="statement/[id]" />
+          </Stack.Protected>
         </Stack>
         <ConfirmHost />
         <ToastHost />

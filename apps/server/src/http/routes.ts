@@ -1,3 +1,4 @@
+import { billingRoutes } from '../features/billing/routes.ts';
 import type { AllEndpoints } from '@food-basket/api/staff';
 import { passwordRoutes } from '../features/accounts/password-routes.ts';
 import { accountRoutes } from '../features/accounts/routes.ts';
@@ -32,6 +33,7 @@ export const routes: Handlers<AllEndpoints> = {
   ...auditRoutes,
   ...backupRoutes,
   ...basketRoutes,
+  ...billingRoutes,
   ...calendarFeedRoutes,
   ...calendarRoutes,
   ...catalogRoutes,

@@ -1,3 +1,4 @@
+import { chargeDue } from '../features/billing/charge.ts';
 import { write } from '../context.ts';
 import { forgetExpired } from '../features/accounts/forget-expired.ts';
 import { backUpDaily } from '../features/backups/daily-backup.ts';
@@ -22,6 +23,7 @@ export interface Job {
 export const jobs: Job[] = [
   { name: 'basket statuses', everyMinutes: 60, run: settleDueBaskets },
   { name: 'basket generation', everyMinutes: 60, run: generateAllBaskets },
+  { name: 'charges', everyMinutes: 60, run: (services) => chargeDue(services) },
   { name: 'standing orders', everyMinutes: 1, run: placeStandingOrders },
   { name: 'expired records', everyMinutes: 60, run: (services) => write(services, forgetExpired) },
   {

@@ -1,8 +1,9 @@
 import { LANGUAGES, type Language } from '@food-basket/rules';
 import i18next, { type ResourceLanguage, type TFunction } from 'i18next';
 
-const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es', fr: 'fr', de: 'de' };
+export const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es', fr: 'fr', de: 'de' };
 
+const MONTH: Intl.DateTimeFormatOptions = { month: 'long', year: 'numeric', timeZone: 'UTC' };
 const DAY: Intl.DateTimeFormatOptions = {
   weekday: 'long',
   day: 'numeric',
@@ -12,7 +13,7 @@ const DAY: Intl.DateTimeFormatOptions = {
 
 /**
  * Gives each language's `t` for a set of catalogs. Besides i18next's own formats (`list`), texts can
- * use `{{date, day}}` for a plain date, `{{dates, days}}` for several, and `{{cents, money}}`, which needs `currency` among the options.
+ * use `{{date, day}}` for a plain date, `{{dates, days}}` for several, `{{month, month}}`, and `{{cents, money}}`, which needs `currency` among the options.
  */
 export function createTranslator(
   catalogs: Record<Language, ResourceLanguage>,
@@ -29,6 +30,10 @@ export function createTranslator(
   i18n.services.formatter?.addCached('day', (language) => {
     const format = new Intl.DateTimeFormat(LOCALES[language as Language], DAY);
     return (date: string) => format.format(new Date(date));
+  });
+  i18n.services.formatter?.addCached('month', (language) => {
+    const format = new Intl.DateTimeFormat(LOCALES[language as Language], MONTH);
+    return (month: string) => format.format(new Date(month));
   });
   i18n.services.formatter?.addCached('days', (language) => {
     const format = new Intl.DateTimeFormat(LOCALES[language as Language], DAY);

@@ -1,3 +1,4 @@
+import { billingEndpoints } from './billing.ts';
 import { accountEndpoints } from './accounts.ts';
 import { basketEndpoints } from './baskets.ts';
 import { calendarEndpoints } from './calendar.ts';
@@ -11,6 +12,7 @@ import { recipeEndpoints } from './recipes.ts';
 
 export * from './accounts.ts';
 export * from './baskets.ts';
+export * from './billing.ts';
 export * from './calendar.ts';
 export * from './catalog.ts';
 export * from './chef-routines.ts';
@@ -24,6 +26,7 @@ export * from './recipes.ts';
 export const appEndpoints = {
   ...accountEndpoints,
   ...basketEndpoints,
+  ...billingEndpoints,
   ...calendarEndpoints,
   ...catalogEndpoints,
   ...chefRoutineEndpoints,

@@ -1,3 +1,4 @@
+import { staffBillingEndpoints } from './billing.ts';
 import { appEndpoints } from '../app/index.ts';
 import { actingForEndpoints } from './acting-for.ts';
 import { auditEndpoints } from './audit.ts';
@@ -24,6 +25,7 @@ export * from './acting-for.ts';
 export * from './audit.ts';
 export * from './backups.ts';
 export * from './baskets.ts';
+export * from './billing.ts';
 export * from './catalog.ts';
 export * from './categories.ts';
 export * from './closures.ts';
@@ -49,6 +51,7 @@ export const allEndpoints = {
   ...mailEndpoints,
   ...staffBackupEndpoints,
   ...staffBasketEndpoints,
+  ...staffBillingEndpoints,
   ...closureEndpoints,
   ...plannerEndpoints,
   ...planEndpoints,

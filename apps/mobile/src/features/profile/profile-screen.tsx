@@ -1,3 +1,4 @@
+import { BalanceRow } from '@/features/billing/balance-row';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useAuth } from '@/data/session';
 import { useRead } from '@/data/use-read';
@@ -22,12 +23,14 @@ export function ProfileScreen() {
   const session = useAuth((state) => state.session);
   const coop = useRead('getCoop').data;
   const points = useRead('listPickupPoints');
+  const balance = useRead('getBalance');
+  const read = { ...points, refresh: () => Promise.allSettled([points.refresh(), balance.refresh()]) };
   if (!session) return null;
   const { profile, user } = session;
 
   return (
-    <Screen title={title} subtitle={coop?.name} read={points}>
-      <Scroll onRefresh={points.refresh}>
+    <Screen title={title} subtitle={coop?.name} read={read}>
+      <Scroll onRefresh={read.refresh}>
         <Card>
           <Row stack gap="lg">
             <Picture picture={profile.role === 'member' ? 'basket' : 'cooking'} size={64} />
@@ -39,6 +42,7 @@ export function ProfileScreen() {
             </Column>
           </Row>
         </Card>
+        <BalanceRow balance={balance.data} />
         <PickupPointCard points={points} profile={profile} />
         {profile.role === 'member' && <RoutinesCard />}
         <Card>

@@ -1,3 +1,4 @@
+import { up as billing } from './006-billing.ts';
 import type { Sql } from '../database.ts';
 import { up as core } from './001-core.ts';
 import { up as dashboard } from './002-dashboard.ts';
@@ -14,6 +15,7 @@ export const migrations: Record<string, (tx: Sql) => Promise<void>> = {
   '002-dashboard': dashboard,
   '003-plans': plans,
   '005-people': people,
+  '006-billing': billing,
   '007-member-routines': memberRoutines,
   '008-standing-orders': standingOrders,
   '009-mail': mail,

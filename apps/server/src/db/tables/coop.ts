@@ -7,6 +7,8 @@ export interface CoopTables {
     time_zone: string;
     currency: string;
     checklist_hidden: Generated<boolean>;
+    payment_instructions: Generated<string>;
+    coop_details: Generated<string>;
   };
   set_up_link: { secret_hash: string; expires_at: string };
   photo: { id: string; type: string; created_at: string; content: Uint8Array };

@@ -1,3 +1,4 @@
+import type { BillingTables } from './billing.ts';
 import type { CatalogTables } from './catalog.ts';
 import type { CoopTables } from './coop.ts';
 import type { MemberRoutineTables } from './member-routines.ts';
@@ -7,6 +8,7 @@ import type { SalesTables } from './sales.ts';
 import type { StandingOrderTables } from './standing-orders.ts';
 
 export type Tables = { migration: { name: string } } & CatalogTables &
+  BillingTables &
   CoopTables &
   PlanTables &
   MemberRoutineTables &

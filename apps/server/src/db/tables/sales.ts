@@ -27,6 +27,8 @@ export interface SalesTables {
     extras_cents: Generated<number>;
     /** What its missing default units are worth, before the credit is capped. */
     missing_cents: Generated<number>;
+    /** Whatever changes its cost clears this, so that billing looks at it again. */
+    is_charged: Generated<boolean>;
     /** Its member's repeating extras have had their one turn. */
     repeats_added: Generated<boolean>;
   };
@@ -58,6 +60,8 @@ export interface SalesTables {
     /** What orders sort by: `placed_at`, or `created_at` while saved. */
     dated_at: string;
     duplicated_from: string | null;
+    /** Whatever changes its cost clears this, so that billing looks at it again. */
+    is_charged: Generated<boolean>;
   };
   order_line: Substitute & {
     order_id: string;

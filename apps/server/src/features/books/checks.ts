@@ -58,6 +58,38 @@ const checks: Check[] = [
         where basket_id = basket.id)
     from basket`,
   ),
+  agreement(
+    'Charges against baskets and orders',
+    `select 'The charge for basket ' || id as subject,
+      (select coalesce(sum(amount_cents), 0) from entry where subject_id = basket.id) as stored,
+      case when status = 'cancelled' then 0
+        when is_free or missing_cents > price_cents then extras_cents
+        else price_cents - missing_cents + extras_cents end as worked_out
+    from basket where is_charged
+    union all
+    select 'The charge for order ' || id,
+      (select coalesce(sum(amount_cents), 0) from entry where subject_id = trade_order.id),
+      case when voided_at is null then total_cents end
+    from trade_order where is_charged`,
+  ),
+  agreement(
+    'Balances against statements',
+    `select 'The balance on statement ' || number as subject, balance_cents as stored,
+      opening_cents + (select coalesce(sum(amount_cents), 0) from entry
+        where entry.month = statement.month and entry.person_id = statement.person_id) as worked_out
+    from statement
+    union all
+    select 'The previous balance on statement ' || number, opening_cents,
+      (select balance_cents from statement as earlier
+        where earlier.person_id = statement.person_id and earlier.month < statement.month
+        order by earlier.month desc limit 1)
+    from statement
+    union all
+    select 'The sum of the entries on statements', (select coalesce(sum(amount_cents), 0) from entry where month is not null),
+      (select sum(charges_cents - payments_cents) from statement)
+    union all
+    select 'The last statement’s number', coalesce(max(number), 0), count(*) from statement`,
+  ),
 ];
 
 export async function checkBooks(tx: Sql): Promise<{ name: string; faults: string[] }[]> {

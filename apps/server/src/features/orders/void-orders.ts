@@ -41,7 +41,7 @@ export async function voidOrders(context: Context, orderIds: readonly string[]):
     );
     await tx
       .updateTable('trade_order')
-      .set({ voided_at: now })
+      .set({ voided_at: now, is_charged: false })
       .where('id', 'in', ids)
       .where('voided_at', 'is', null)
       .execute();

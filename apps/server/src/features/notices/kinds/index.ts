@@ -1,3 +1,4 @@
+import { billingNotices } from './billing.ts';
 import { actingForNotices } from './acting-for.ts';
 import { orderNotices } from './orders.ts';
 import { pickupPointNotices } from './pickup-points.ts';
@@ -13,6 +14,7 @@ export const noticeKinds = {
   ...repeatNotices,
   ...pickupPointNotices,
   ...planNotices,
+  ...billingNotices,
 };
 
 type Kinds = typeof noticeKinds;

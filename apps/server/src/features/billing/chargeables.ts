@@ -1,0 +1,66 @@
+import { basketCharge, type ChargeLine, orderCharge } from '@food-basket/rules';
+import { type SqlBool, sql } from 'kysely';
+import type { Context } from '../../context.ts';
+import { byName } from '../../texts/by-name.ts';
+
+/** A basket or an order, with what it costs now. */
+export interface Chargeable {
+  id: string;
+  person_id: string;
+  date: string;
+  lines: ChargeLine[];
+}
+
+// Spelt as in the partial indexes, or SQLite would not use them.
+const UNCHARGED = sql<SqlBool>`not is_charged`;
+
+/** Baskets whose day is over, and that are new or have changed since they were charged. */
+export function dueBaskets({ tx, today }: Context, personId?: string) {
+  const due = tx.selectFrom('basket').where(UNCHARGED).where('delivery_date', '<', today);
+  return personId ? due.where('member_id', '=', personId) : due;
+}
+
+export function dueOrders({ tx, today }: Context, personId?: string) {
+  const due = tx
+    .selectFrom('trade_order')
+    .where(UNCHARGED)
+    .where('pickup_date', '<', today)
+    .where('status', '=', 'placed');
+  return personId ? due.where('client_id', '=', personId) : due;
+}
+
+export async function priceBaskets({ tx }: Context, ids: string[]): Promise<Chargeable[]> {
+  const baskets = await tx.selectFrom('basket').selectAll().where('id', 'in', ids).execute();
+  const extras = await tx
+    .selectFrom('basket_line')
+    .innerJoin('product', 'product.id', 'product_id')
+    .select(['basket_id', 'product_id', 'name', 'added_qty as qty', 'unit_price_cents', 'basket_line.tax_rate'])
+    .where('basket_id', 'in', ids)
+    .where('added_qty', '>', 0)
+    .$narrowType<{ unit_price_cents: number; tax_rate: number }>()
+    .execute();
+  const byBasket = Map.groupBy(extras, (line) => line.basket_id);
+  return baskets.map((basket) => ({
+    id: basket.id,
+    person_id: basket.member_id,
+    date: basket.delivery_date,
+    lines: basketCharge(basket, byBasket.get(basket.id)?.sort(byName) ?? []),
+  }));
+}
+
+export async function priceOrders({ tx }: Context, ids: string[]): Promise<Chargeable[]> {
+  const orders = await tx
+    .selectFrom('trade_order')
+    .select(['id', 'client_id as person_id', 'pickup_date as date', 'voided_at'])
+    .where('id', 'in', ids)
+    .$narrowType<{ date: string }>()
+    .execute();
+  const lines = await tx
+    .selectFrom('order_line')
+    .select(['order_id', 'product_id', 'name', 'supplied_qty as qty', 'unit_price_cents', 'tax_rate'])
+    .where('order_id', 'in', ids)
+    .orderBy('position')
+    .execute();
+  const byOrder = Map.groupBy(lines, (line) => line.order_id);
+  return orders.map((order) => ({ ...order, lines: orderCharge(order, byOrder.get(order.id) ?? []) }));
+}

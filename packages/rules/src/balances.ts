@@ -1,0 +1,31 @@
+/** What staff record by hand, and which way each moves a balance. */
+export const RECORDED_SIGNS = { payment: -1, credit: -1, refund: 1, fee: 1 } as const;
+export const RECORDED_KINDS = ['payment', 'credit', 'refund', 'fee'] as const;
+export const ENTRY_KINDS = ['basket', 'order', ...RECORDED_KINDS] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+
+/** A positive amount is owed to the co-op. */
+interface Amount {
+  kind: EntryKind;
+  amount_cents: number;
+}
+
+/** Money that changed hands, as opposed to what was sold or credited. */
+export function isPayment(kind: EntryKind): boolean {
+  return kind === 'payment' || kind === 'refund';
+}
+
+/** Where a balance stands after some entries. It is `due` as far as a statement has asked for it. */
+export function balanceAfter(opening_cents: number, entries: readonly Amount[]) {
+  let [charges_cents, payments_cents, notYetAsked] = [0, 0, 0];
+  for (const { kind, amount_cents } of entries) {
+    if (isPayment(kind)) payments_cents -= amount_cents;
+    else {
+      charges_cents += amount_cents;
+      notYetAsked += Math.max(amount_cents, 0);
+    }
+  }
+  const balance_cents = opening_cents + charges_cents - payments_cents;
+  const due_cents = Math.max(balance_cents - notYetAsked, 0);
+  return { opening_cents, charges_cents, payments_cents, balance_cents, due_cents };
+}
