@@ -14,8 +14,18 @@ const stall: PageEntry[] = [
 const people: PageEntry[] = [];
 
 const money: PageEntry[] = [
-  linked('/balances', 'Balances', icons.Wallet, () => import('./features/billing/balances-page.tsx')),
-  linked('/statements', 'Statements', icons.ReceiptText, () => import('./features/billing/statements-page.tsx')),
+  linked(
+    '/balances',
+    'Balances',
+    icons.Wallet,
+    () => import('./features/billing/balances-page.tsx'),
+  ),
+  linked(
+    '/statements',
+    'Statements',
+    icons.ReceiptText,
+    () => import('./features/billing/statements-page.tsx'),
+  ),
 ];
 
 const setUp: PageEntry[] = [

@@ -40,7 +40,10 @@ export function basketCharge(basket: ChargedBasket, extras: readonly Supplied[])
   ];
 }
 
-export function orderCharge(order: { voided_at: string | null }, supplied: readonly Supplied[]): ChargeLine[] {
+export function orderCharge(
+  order: { voided_at: string | null },
+  supplied: readonly Supplied[],
+): ChargeLine[] {
   return order.voided_at ? [] : productLines(supplied);
 }
 
@@ -49,7 +52,10 @@ export function takenBack(lines: readonly ChargeLine[]): ChargeLine[] {
 }
 
 /** The lines that turn what statements have charged into what is right now. */
-export function correction(charged: readonly ChargeLine[], right: readonly ChargeLine[]): ChargeLine[] {
+export function correction(
+  charged: readonly ChargeLine[],
+  right: readonly ChargeLine[],
+): ChargeLine[] {
   const net = new Map<string, ChargeLine>();
   for (const line of [...takenBack(charged), ...right]) {
     const key = [line.kind, line.product_id, line.unit_price_cents, line.tax_rate].join();

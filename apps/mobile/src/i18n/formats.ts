@@ -28,7 +28,8 @@ export function createFormats(locale: string, currency: string) {
     /** €2.40 / kg */
     pricePer: (cents: number, unit: string) => money.format(cents / 100) + (unit && ` / ${unit}`),
     /** 4%, from hundredths of a percent */
-    percent: (rate: number) => (rate / 10_000).toLocaleString(locale, { style: 'percent', maximumFractionDigits: 2 }),
+    percent: (rate: number) =>
+      (rate / 10_000).toLocaleString(locale, { style: 'percent', maximumFractionDigits: 2 }),
     /** Thursday 1 October */
     day: calendar(locale, { weekday: 'long', day: 'numeric', month: 'long' }),
     /** Thu 1 Oct */

@@ -1,4 +1,3 @@
-import { billingRoutes } from '../features/billing/routes.ts';
 import type { AllEndpoints } from '@food-basket/api/staff';
 import { passwordRoutes } from '../features/accounts/password-routes.ts';
 import { accountRoutes } from '../features/accounts/routes.ts';
@@ -7,6 +6,7 @@ import { actingForRoutes } from '../features/acting-for/routes.ts';
 import { auditRoutes } from '../features/audit/routes.ts';
 import { backupRoutes } from '../features/backups/routes.ts';
 import { basketRoutes } from '../features/baskets/routes.ts';
+import { billingRoutes } from '../features/billing/routes.ts';
 import { calendarRoutes } from '../features/calendar/routes.ts';
 import { calendarFeedRoutes } from '../features/calendar-feed/routes.ts';
 import { catalogRoutes } from '../features/catalog/routes.ts';

@@ -1,8 +1,8 @@
-import { chargeDue } from '../features/billing/charge.ts';
 import { write } from '../context.ts';
 import { forgetExpired } from '../features/accounts/forget-expired.ts';
 import { backUpDaily } from '../features/backups/daily-backup.ts';
 import { settleDueBaskets } from '../features/baskets/settle.ts';
+import { chargeDue } from '../features/billing/charge.ts';
 import { forgetSentMail, sendDueMail } from '../features/mail/send-mail.ts';
 import { forgetUnusedPhotos } from '../features/pictures/photos.ts';
 import { generateAllBaskets } from '../features/plans/generate.ts';

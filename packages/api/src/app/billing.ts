@@ -1,7 +1,18 @@
 import { ENTRY_KINDS } from '@food-basket/rules';
 import Joi from 'joi';
 import { defineEndpoints } from '../endpoint.ts';
-import { anyInteger, anyText, array, date, flag, type Infer, id, object, oneOf, typed } from '../schema.ts';
+import {
+  anyInteger,
+  anyText,
+  array,
+  date,
+  flag,
+  type Infer,
+  id,
+  object,
+  oneOf,
+  typed,
+} from '../schema.ts';
 
 export const month = typed<string>(Joi.string().pattern(/^2\d{3}-(0[1-9]|1[0-2])$/, 'YYYY-MM'));
 
@@ -28,7 +39,9 @@ const entry = object({
 });
 export type Entry = Infer<typeof entry>;
 
-export const taxTotals = array(object({ tax_rate: anyInteger, gross_cents: anyInteger, tax_cents: anyInteger }));
+export const taxTotals = array(
+  object({ tax_rate: anyInteger, gross_cents: anyInteger, tax_cents: anyInteger }),
+);
 
 /** The balance is the opening one plus the charges, after credits, minus the payments, after refunds. */
 export const balanceFigures = {

@@ -1,6 +1,6 @@
-import { billingEndpoints } from './billing.ts';
 import { accountEndpoints } from './accounts.ts';
 import { basketEndpoints } from './baskets.ts';
+import { billingEndpoints } from './billing.ts';
 import { calendarEndpoints } from './calendar.ts';
 import { catalogEndpoints } from './catalog.ts';
 import { chefRoutineEndpoints } from './chef-routines.ts';

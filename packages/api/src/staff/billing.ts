@@ -1,9 +1,32 @@
 import { MAX_PRICE_CENTS, RECORDED_KINDS } from '@food-basket/rules';
-import { balance, balanceFigures, month, printable, statement, statementShape } from '../app/billing.ts';
+import {
+  balance,
+  balanceFigures,
+  month,
+  printable,
+  statement,
+  statementShape,
+} from '../app/billing.ts';
 import { defineEndpoints } from '../endpoint.ts';
 import { language, role, taxRate } from '../fields.ts';
 import {
-  anyInteger, anyText, array, date, flag, type Infer, id, integer, listOf, nothing, nullable, object, oneOf, optional, pageQuery, partial, textOrEmpty,
+  anyInteger,
+  anyText,
+  array,
+  date,
+  flag,
+  type Infer,
+  id,
+  integer,
+  listOf,
+  nothing,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  pageQuery,
+  partial,
+  textOrEmpty,
 } from '../schema.ts';
 
 const MAX_PAYMENTS = 5000;
@@ -31,7 +54,12 @@ const personBalance = object({
 });
 export type PersonBalance = Infer<typeof personBalance>;
 
-const monthFigures = { month, statements: anyInteger, charges_cents: anyInteger, payments_cents: anyInteger };
+const monthFigures = {
+  month,
+  statements: anyInteger,
+  charges_cents: anyInteger,
+  payments_cents: anyInteger,
+};
 const closedMonth = object({ ...monthFigures, issued_on: date });
 export type ClosedMonth = Infer<typeof closedMonth>;
 
@@ -106,7 +134,8 @@ export const staffBillingEndpoints = defineEndpoints({
     method: 'POST',
     path: '/staff/months',
     access: 'staff',
-    summary: 'Close a month that is over, and issue its statements; closing twice issues nothing new',
+    summary:
+      'Close a month that is over, and issue its statements; closing twice issues nothing new',
     body: object({ month }),
     answer: closedMonth,
   },
@@ -122,7 +151,8 @@ export const staffBillingEndpoints = defineEndpoints({
     method: 'GET',
     path: '/staff/statements/print',
     access: 'staff',
-    summary: 'A month’s statements to print, each in its reader’s language, or in `language` where that is unknown',
+    summary:
+      'A month’s statements to print, each in its reader’s language, or in `language` where that is unknown',
     query: object({ month, person_id: optional(id), language: optional(language) }),
     answer: printable,
   },

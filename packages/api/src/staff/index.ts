@@ -1,9 +1,9 @@
-import { staffBillingEndpoints } from './billing.ts';
 import { appEndpoints } from '../app/index.ts';
 import { actingForEndpoints } from './acting-for.ts';
 import { auditEndpoints } from './audit.ts';
 import { staffBackupEndpoints } from './backups.ts';
 import { staffBasketEndpoints } from './baskets.ts';
+import { staffBillingEndpoints } from './billing.ts';
 import { staffCatalogEndpoints } from './catalog.ts';
 import { staffCategoryEndpoints } from './categories.ts';
 import { closureEndpoints } from './closures.ts';

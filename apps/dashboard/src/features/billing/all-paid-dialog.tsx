@@ -6,7 +6,13 @@ import { PeopleTouched } from '../../ui/confirm.tsx';
 import { FormDialog } from '../../ui/form/form-dialog.tsx';
 import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
 
-export function AllPaidDialog({ people, onClose }: { people: PersonBalance[]; onClose: () => void }) {
+export function AllPaidDialog({
+  people,
+  onClose,
+}: {
+  people: PersonBalance[];
+  onClose: () => void;
+}) {
   const { today } = useCoop();
   const total = useFormat().money(people.reduce((sum, person) => sum + person.due_cents, 0));
   const form = useEndpointForm('recordPayments', {
@@ -19,11 +25,22 @@ export function AllPaidDialog({ people, onClose }: { people: PersonBalance[]; on
     onSaved: onClose,
   });
   return (
-    <FormDialog form={form} title="Record these as paid?" action={`Record ${total}`} onClose={onClose}>
-      <Text>Each gets a payment of what is due from them, as after a direct debit. Undo any that bounce.</Text>
+    <FormDialog
+      form={form}
+      title="Record these as paid?"
+      action={`Record ${total}`}
+      onClose={onClose}
+    >
+      <Text>
+        Each gets a payment of what is due from them, as after a direct debit. Undo any that bounce.
+      </Text>
       <SimpleGrid cols={2}>
         <TextInput type="date" label="Date" max={today} {...form.getInputProps('date')} />
-        <TextInput label="Note (optional)" placeholder="Direct debit" {...form.getInputProps('note')} />
+        <TextInput
+          label="Note (optional)"
+          placeholder="Direct debit"
+          {...form.getInputProps('note')}
+        />
       </SimpleGrid>
       <PeopleTouched people={people.length} />
     </FormDialog>

@@ -19,17 +19,31 @@ export function BalanceSection({ personId }: { personId: string }) {
   return (
     <Section
       title="Balance"
-      actions={<Button variant="default" disabled={!query.data} onClick={open}>Record payment or credit</Button>}
+      actions={
+        <Button variant="default" disabled={!query.data} onClick={open}>
+          Record payment or credit
+        </Button>
+      }
     >
       <Loaded query={query}>
         {(balance) => (
           <>
             <Group gap={40}>
-              <Figure label={balance.balance_cents < 0 ? 'In credit' : 'Owes'} value={money(Math.abs(balance.balance_cents))} />
+              <Figure
+                label={balance.balance_cents < 0 ? 'In credit' : 'Owes'}
+                value={money(Math.abs(balance.balance_cents))}
+              />
               <Figure label="Due from statements" value={money(balance.due_cents)} />
             </Group>
             <History personId={personId} balance={balance} />
-            {isRecording && <EntryDialog personId={personId} title="Payment or credit" dueCents={balance.due_cents} onClose={close} />}
+            {isRecording && (
+              <EntryDialog
+                personId={personId}
+                title="Payment or credit"
+                dueCents={balance.due_cents}
+                onClose={close}
+              />
+            )}
           </>
         )}
       </Loaded>
@@ -59,11 +73,17 @@ function History({ personId, balance }: { personId: string; balance: Balance }) 
               })),
             ]}
           />
-          {month && <Button variant="default" onClick={open}>View and print</Button>}
+          {month && (
+            <Button variant="default" onClick={open}>
+              View and print
+            </Button>
+          )}
         </Group>
       )}
       {id ? (
-        <Loaded query={statement}>{({ number, entries }) => <EntryTable name={`Statement ${number}`} entries={entries} />}</Loaded>
+        <Loaded query={statement}>
+          {({ number, entries }) => <EntryTable name={`Statement ${number}`} entries={entries} />}
+        </Loaded>
       ) : (
         <EntryTable name="Not yet on a statement" entries={balance.entries} />
       )}

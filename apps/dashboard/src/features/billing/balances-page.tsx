@@ -30,18 +30,34 @@ const COLUMNS: Column<PersonBalance>[] = [
   { header: 'Charged since', kind: 'money', value: (person) => person.charges_cents, width: 136 },
   { header: 'Paid since', kind: 'money', value: (person) => person.payments_cents, width: 116 },
   { header: 'Balance', kind: 'money', value: (person) => person.balance_cents, width: 116 },
-  { header: 'Due', kind: 'money', value: (person) => person.due_cents, cell: (person) => <Due cents={person.due_cents} />, width: 116 },
+  {
+    header: 'Due',
+    kind: 'money',
+    value: (person) => person.due_cents,
+    cell: (person) => <Due cents={person.due_cents} />,
+    width: 116,
+  },
 ];
 
 function Due({ cents }: { cents: number }) {
   const { money } = useFormat();
-  return cents > 0 ? <Text inherit fw={600} c="carrot">{money(cents)}</Text> : '–';
+  return cents > 0 ? (
+    <Text inherit fw={600} c="carrot">
+      {money(cents)}
+    </Text>
+  ) : (
+    '–'
+  );
 }
 
 export default function BalancesPage() {
   const balances = useList('listBalances', {});
   return (
-    <Page title="Balances" about="Who owes what. An amount is due once a statement has asked for it." help="balances">
+    <Page
+      title="Balances"
+      about="Who owes what. An amount is due once a statement has asked for it."
+      help="balances"
+    >
       <Loaded query={balances}>
         {(people) => (
           <>
@@ -59,7 +75,9 @@ function Totals({ people }: { people: PersonBalance[] }) {
   const figure = (label: string, centsOf: (person: PersonBalance) => number) => {
     const amounts = people.map(centsOf).filter((cents) => cents > 0);
     const total = amounts.reduce((sum, cents) => sum + cents, 0);
-    return <Figure label={label} value={money(total)} note={count(amounts.length, 'person', 'people')} />;
+    return (
+      <Figure label={label} value={money(total)} note={count(amounts.length, 'person', 'people')} />
+    );
   };
   return (
     <Card>
@@ -80,12 +98,21 @@ function BalanceTable({ people }: { people: PersonBalance[] }) {
   const [allPaying, setAllPaying] = useState<PersonBalance[] | null>(null);
   const rows = useMemo(() => {
     const wanted = searchKey(search);
-    return people.filter((person) => SHOWN[show]?.(person) && (!wanted || searchKey(person.display_name).includes(wanted)));
+    return people.filter(
+      (person) =>
+        SHOWN[show]?.(person) && (!wanted || searchKey(person.display_name).includes(wanted)),
+    );
   }, [people, search, show]);
   const owing = rows.filter((person) => person.due_cents > 0);
   const columns = useMemo(() => {
     const cell = (person: PersonBalance) => (
-      <Button variant="subtle" px="xs" fullWidth aria-label={`Record for ${person.display_name}`} onClick={() => setPaying(person)}>
+      <Button
+        variant="subtle"
+        px="xs"
+        fullWidth
+        aria-label={`Record for ${person.display_name}`}
+        onClick={() => setPaying(person)}
+      >
         Record
       </Button>
     );
@@ -104,7 +131,12 @@ function BalanceTable({ people }: { people: PersonBalance[] }) {
         toolbar={
           <>
             <SearchInput label="Search people" onSearch={setSearch} />
-            <NativeSelect aria-label="Show" data={Object.keys(SHOWN)} value={show} onChange={(event) => setShow(event.currentTarget.value)} />
+            <NativeSelect
+              aria-label="Show"
+              data={Object.keys(SHOWN)}
+              value={show}
+              onChange={(event) => setShow(event.currentTarget.value)}
+            />
             {owing.length > 1 && (
               <Button variant="default" onClick={() => setAllPaying(owing)}>
                 Record {owing.length} as paid
@@ -112,9 +144,20 @@ function BalanceTable({ people }: { people: PersonBalance[] }) {
             )}
           </>
         }
-        empty={<Empty icon={Wallet} title="Nobody here">Baskets and orders are charged when their day is over.</Empty>}
+        empty={
+          <Empty icon={Wallet} title="Nobody here">
+            Baskets and orders are charged when their day is over.
+          </Empty>
+        }
       />
-      {paying && <EntryDialog personId={paying.id} title={paying.display_name} dueCents={paying.due_cents} onClose={() => setPaying(null)} />}
+      {paying && (
+        <EntryDialog
+          personId={paying.id}
+          title={paying.display_name}
+          dueCents={paying.due_cents}
+          onClose={() => setPaying(null)}
+        />
+      )}
       {allPaying && <AllPaidDialog people={allPaying} onClose={() => setAllPaying(null)} />}
     </>
   );

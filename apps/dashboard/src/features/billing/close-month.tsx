@@ -11,7 +11,9 @@ import { Loaded } from '../../ui/states.tsx';
 export function CloseMonth({ onClosed }: { onClosed: () => void }) {
   const format = useFormat();
   const preview = useRead('previewMonth', {});
-  const write = useWrite('closeMonth', { done: ({ statements }) => `${count(statements, 'statement')} issued` });
+  const write = useWrite('closeMonth', {
+    done: ({ statements }) => `${count(statements, 'statement')} issued`,
+  });
 
   async function close(month: string, people: number) {
     const isSure = await confirm({

@@ -4,7 +4,13 @@ import type { Answer } from '../../data/client.ts';
 import { FormDialog } from '../../ui/form/form-dialog.tsx';
 import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
 
-export function DetailsDialog({ details, onClose }: { details: Answer<'getBillingSettings'>; onClose: () => void }) {
+export function DetailsDialog({
+  details,
+  onClose,
+}: {
+  details: Answer<'getBillingSettings'>;
+  onClose: () => void;
+}) {
   const form = useEndpointForm('updateBillingSettings', {
     initial: details,
     toBody: (values) => changesFrom(details, values),

@@ -11,7 +11,10 @@ const KINDS: Record<Kind, { label: string; about: string }> = {
   payment: { label: 'Payment', about: 'Money that they paid the co-op.' },
   credit: { label: 'Credit', about: 'Lowers what they owe, such as for bruised fruit.' },
   refund: { label: 'Refund', about: 'Money that the co-op paid back to them.' },
-  fee: { label: 'Other charge', about: 'Raises what they owe: a yearly fee, or a debt from your old books.' },
+  fee: {
+    label: 'Other charge',
+    about: 'Raises what they owe: a yearly fee, or a debt from your old books.',
+  },
 };
 
 interface Props {
@@ -44,7 +47,12 @@ export function EntryDialog({ personId, title, dueCents, onClose }: Props) {
   }
 
   return (
-    <FormDialog form={form} title={title} action={`Record ${label.toLowerCase()}`} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={title}
+      action={`Record ${label.toLowerCase()}`}
+      onClose={onClose}
+    >
       <div>
         <SegmentedControl
           fullWidth
@@ -53,14 +61,22 @@ export function EntryDialog({ personId, title, dueCents, onClose }: Props) {
           value={form.values.kind}
           onChange={choose}
         />
-        <Text size="xs" c="dimmed" mt={6}>{about}</Text>
+        <Text size="xs" c="dimmed" mt={6}>
+          {about}
+        </Text>
       </div>
       <SimpleGrid cols={2}>
         <MoneyInput label="Amount" data-autofocus {...form.getInputProps('amount_cents')} />
         <TextInput type="date" label="Date" max={today} {...form.getInputProps('date')} />
-        {!isPayment(form.values.kind) && <PercentInput label="Tax included" {...form.getInputProps('tax_rate')} />}
+        {!isPayment(form.values.kind) && (
+          <PercentInput label="Tax included" {...form.getInputProps('tax_rate')} />
+        )}
       </SimpleGrid>
-      <TextInput label="Note (optional)" description="They see it on their statement." {...form.getInputProps('note')} />
+      <TextInput
+        label="Note (optional)"
+        description="They see it on their statement."
+        {...form.getInputProps('note')}
+      />
     </FormDialog>
   );
 }

@@ -11,7 +11,9 @@ import { DataTable } from '../../ui/table/data-table.tsx';
 
 function detailsOf({ note, title, lines }: Entry) {
   const named = lines.filter((line) => line.name !== title);
-  return [note, ...named.map(({ name, qty }) => (qty === 1 ? name : `${qty} × ${name}`))].filter(Boolean).join(', ');
+  return [note, ...named.map(({ name, qty }) => (qty === 1 ? name : `${qty} × ${name}`))]
+    .filter(Boolean)
+    .join(', ');
 }
 
 const COLUMNS: Column<Entry>[] = [
@@ -22,23 +24,32 @@ const COLUMNS: Column<Entry>[] = [
     cell: (entry) => (
       <>
         {entry.title}
-        <Text size="xs" c="dimmed">{detailsOf(entry)}</Text>
+        <Text size="xs" c="dimmed">
+          {detailsOf(entry)}
+        </Text>
       </>
     ),
   },
   { header: 'Amount', kind: 'money', value: (entry) => entry.amount_cents, width: 104 },
-  { header: 'Actions', cell: (entry) => entry.kind in RECORDED_SIGNS && <UndoButton entry={entry} />, width: 72 },
+  {
+    header: 'Actions',
+    cell: (entry) => entry.kind in RECORDED_SIGNS && <UndoButton entry={entry} />,
+    width: 72,
+  },
 ];
 
 function UndoButton({ entry }: { entry: Entry }) {
   const write = useWrite('undoEntry', { done: 'Undone' });
   const what = `${entry.title.toLowerCase()} of ${useFormat().money(Math.abs(entry.amount_cents))}`;
   async function undo() {
-    const body = 'If it is on a statement, that stays as it is and the next one shows a correction.';
+    const body =
+      'If it is on a statement, that stays as it is and the next one shows a correction.';
     if (await confirm({ title: `Undo the ${what}?`, body, action: 'Undo', danger: true }))
       await write.run({ params: { id: entry.id }, body: {} });
   }
-  return <IconButton icon={Undo2} label={`Undo the ${what}`} disabled={write.pending} onClick={undo} />;
+  return (
+    <IconButton icon={Undo2} label={`Undo the ${what}`} disabled={write.pending} onClick={undo} />
+  );
 }
 
 export function EntryTable({ name, entries }: { name: string; entries: Entry[] }) {
@@ -49,7 +60,11 @@ export function EntryTable({ name, entries }: { name: string; entries: Entry[] }
       columns={COLUMNS}
       rowKey={({ id }) => id}
       maxHeight="24rem"
-      empty={<Text c="dimmed" px={20} pb="md">No charges or payments.</Text>}
+      empty={
+        <Text c="dimmed" px={20} pb="md">
+          No charges or payments.
+        </Text>
+      }
       toolbar={<Text fw={600}>{name}</Text>}
     />
   );

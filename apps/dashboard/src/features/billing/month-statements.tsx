@@ -10,7 +10,12 @@ import type { Column } from '../../ui/table/column.ts';
 import { DataTable } from '../../ui/table/data-table.tsx';
 import { PrintDialog } from './print-dialog.tsx';
 
-const money = (header: string, value: (row: StatementRow) => number): Column<StatementRow> => ({ header, value, kind: 'money', width: 112 });
+const money = (header: string, value: (row: StatementRow) => number): Column<StatementRow> => ({
+  header,
+  value,
+  kind: 'money',
+  width: 112,
+});
 const atRate = (row: StatementRow, rate: number) => row.taxes.find((tax) => tax.tax_rate === rate);
 
 interface Props {
@@ -24,23 +29,39 @@ export function MonthStatements({ month, statements, monthChooser }: Props) {
   const [search, setSearch] = useState('');
   const [printing, setPrinting] = useState<{ person_id?: string } | null>(null);
   const rates = useMemo(
-    () => [...new Set(statements.flatMap((row) => row.taxes.map((tax) => tax.tax_rate)))].filter(Boolean).sort((a, b) => a - b),
+    () =>
+      [...new Set(statements.flatMap((row) => row.taxes.map((tax) => tax.tax_rate)))]
+        .filter(Boolean)
+        .sort((a, b) => a - b),
     [statements],
   );
   const columns = useMemo(
     (): Column<StatementRow>[] => [
       { header: 'Person', value: (row) => row.person_name, minWidth: 160 },
-      { header: 'No.', kind: 'number', value: ({ number }) => number, cell: ({ number }) => number, width: 80 },
+      {
+        header: 'No.',
+        kind: 'number',
+        value: ({ number }) => number,
+        cell: ({ number }) => number,
+        width: 80,
+      },
       money('Previous', (row) => row.opening_cents),
       money('Charges', (row) => row.charges_cents),
-      ...rates.map((rate) => ({ ...money(`Tax ${rate / 100}%`, (row) => atRate(row, rate)?.tax_cents ?? 0), width: 92 })),
+      ...rates.map((rate) => ({
+        ...money(`Tax ${rate / 100}%`, (row) => atRate(row, rate)?.tax_cents ?? 0),
+        width: 92,
+      })),
       money('Payments', (row) => row.payments_cents),
       money('Balance', (row) => row.balance_cents),
     ],
     [rates],
   );
   const rows = useMemo(
-    () => statements.filter((row) => !search || searchKey(`${row.number} ${row.person_name}`).includes(searchKey(search))),
+    () =>
+      statements.filter(
+        (row) =>
+          !search || searchKey(`${row.number} ${row.person_name}`).includes(searchKey(search)),
+      ),
     [statements, search],
   );
   const total = (centsOf: (row: StatementRow) => number | undefined) =>
@@ -50,7 +71,11 @@ export function MonthStatements({ month, statements, monthChooser }: Props) {
     <>
       <Card>
         <SimpleGrid minColWidth={160} autoFlow="auto-fit">
-          <Figure label="Charged" value={total((row) => row.charges_cents)} note={format.month(month)} />
+          <Figure
+            label="Charged"
+            value={total((row) => row.charges_cents)}
+            note={format.month(month)}
+          />
           <Figure label="Paid" value={total((row) => row.payments_cents)} />
           {rates.map((rate) => (
             <Figure
@@ -72,11 +97,19 @@ export function MonthStatements({ month, statements, monthChooser }: Props) {
           <>
             {monthChooser}
             <SearchInput label="Search statements" onSearch={setSearch} />
-            <Button variant="default" leftSection={<Printer />} onClick={() => setPrinting({})}>Print all</Button>
+            <Button variant="default" leftSection={<Printer />} onClick={() => setPrinting({})}>
+              Print all
+            </Button>
           </>
         }
       />
-      {printing && <PrintDialog month={month} personId={printing.person_id} onClose={() => setPrinting(null)} />}
+      {printing && (
+        <PrintDialog
+          month={month}
+          personId={printing.person_id}
+          onClose={() => setPrinting(null)}
+        />
+      )}
     </>
   );
 }

@@ -19,7 +19,11 @@ interface Props {
 export function PrintDialog({ month, personId, onClose }: Props) {
   const frame = useRef<HTMLIFrameElement>(null);
   const [language, setLanguage] = useState(pickLanguage(navigator.languages));
-  const page = useRead('printStatements', { query: { month, person_id: personId, language } }, { revalidateOnFocus: false });
+  const page = useRead(
+    'printStatements',
+    { query: { month, person_id: personId, language } },
+    { revalidateOnFocus: false },
+  );
   const title = `${personId ? 'Statement' : 'Statements'} for ${useFormat().month(month)}`;
   useReturnedFocus();
 
@@ -33,7 +37,11 @@ export function PrintDialog({ month, personId, onClose }: Props) {
             value={language}
             onChange={(event) => setLanguage(event.currentTarget.value as Language)}
           />
-          <Button leftSection={<Printer />} disabled={!page.data} onClick={() => frame.current?.contentWindow?.print()}>
+          <Button
+            leftSection={<Printer />}
+            disabled={!page.data}
+            onClick={() => frame.current?.contentWindow?.print()}
+          >
             Print
           </Button>
         </Group>

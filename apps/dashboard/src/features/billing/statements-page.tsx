@@ -17,7 +17,9 @@ export default function StatementsPage() {
   const [isEditing, { open, close }] = useDisclosure();
   const [chosen, setChosen] = useState<string>();
   const month = chosen ?? months.data?.[0]?.month;
-  const statements = useList('listStatements', month ? { query: { month } } : null, { keepPreviousData: true });
+  const statements = useList('listStatements', month ? { query: { month } } : null, {
+    keepPreviousData: true,
+  });
 
   return (
     <Page
@@ -26,7 +28,9 @@ export default function StatementsPage() {
       help="statements"
       actions={
         <Button variant="default" disabled={!details} onClick={open}>
-          {details?.payment_instructions === '' ? 'Add payment instructions' : 'Payment instructions'}
+          {details?.payment_instructions === ''
+            ? 'Add payment instructions'
+            : 'Payment instructions'}
         </Button>
       }
     >
@@ -42,7 +46,10 @@ export default function StatementsPage() {
                   monthChooser={
                     <NativeSelect
                       aria-label="Month"
-                      data={closed.map((each) => ({ value: each.month, label: format.month(each.month) }))}
+                      data={closed.map((each) => ({
+                        value: each.month,
+                        label: format.month(each.month),
+                      }))}
                       value={month}
                       onChange={(event) => setChosen(event.currentTarget.value)}
                     />

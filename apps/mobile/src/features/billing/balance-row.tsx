@@ -1,6 +1,6 @@
+import type { Balance } from '@food-basket/api';
 import { router } from 'expo-router';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { Balance } from '@food-basket/api';
 import { useFormats } from '@/data/use-formats';
 import { Card } from '@/ui/card';
 import { MenuRow } from '@/ui/menu-row';
@@ -15,10 +15,16 @@ export function standingOf(cents: number) {
 export function BalanceRow({ balance }: { balance: Balance | undefined }) {
   const t = useTexts();
   const { money } = useFormats();
-  const describe = (cents: number) => (cents ? `${t(standingOf(cents))} ${money(Math.abs(cents))}` : t('settled'));
+  const describe = (cents: number) =>
+    cents ? `${t(standingOf(cents))} ${money(Math.abs(cents))}` : t('settled');
   return (
     <Card>
-      <MenuRow icon={Wallet} label={t('menu')} detail={balance && describe(balance.balance_cents)} onPress={() => router.push('/balance')} />
+      <MenuRow
+        icon={Wallet}
+        label={t('menu')}
+        detail={balance && describe(balance.balance_cents)}
+        onPress={() => router.push('/balance')}
+      />
     </Card>
   );
 }

@@ -53,7 +53,10 @@ function Standing({ balance: { balance_cents, due_cents } }: { balance: Balance 
 function History({ balance: { entries, statements } }: { balance: Balance }) {
   const t = useTexts();
   const formats = useFormats();
-  const parts = [...(statements.length > 0 ? (['statements'] as const) : []), ...(entries.length > 0 ? (['recent'] as const) : [])];
+  const parts = [
+    ...(statements.length > 0 ? (['statements'] as const) : []),
+    ...(entries.length > 0 ? (['recent'] as const) : []),
+  ];
   const [chosen, choose] = useState<string>();
   const shown = parts.find((part) => part === chosen) ?? parts[0];
   if (!shown) return <Empty picture="receipt" title={t('empty')} detail={t('emptyHint')} />;

@@ -29,8 +29,16 @@ export function EntriesCard({ entries, formats }: { entries: Entry[]; formats: F
         <Fragment key={id}>
           {index > 0 && <Divider />}
           <Column>
-            <AmountRow bold label={`${title} · ${formats.shortDay(date)}`} amount={formats.money(amount_cents)} />
-            {note ? <Text variant="detail" color="muted">{note}</Text> : null}
+            <AmountRow
+              bold
+              label={`${title} · ${formats.shortDay(date)}`}
+              amount={formats.money(amount_cents)}
+            />
+            {note ? (
+              <Text variant="detail" color="muted">
+                {note}
+              </Text>
+            ) : null}
             {lines
               .filter((line) => lines.length > 1 || line.name !== title)
               .map((line) => (

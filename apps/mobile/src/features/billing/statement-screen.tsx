@@ -50,14 +50,22 @@ function Contents({ statement }: { statement: Statement }) {
         <AmountRow label={t('charges')} amount={money(statement.charges_cents)} />
         <AmountRow label={t('payments')} amount={money(0 - statement.payments_cents)} />
         <Divider />
-        <AmountRow bold label={t(balance_cents < 0 ? 'inCredit' : 'toPay')} amount={money(Math.abs(balance_cents))} />
+        <AmountRow
+          bold
+          label={t(balance_cents < 0 ? 'inCredit' : 'toPay')}
+          amount={money(Math.abs(balance_cents))}
+        />
       </Card>
       <EntriesCard entries={statement.entries} formats={formats} />
       {taxes.length > 0 && (
         <Card>
           <Heading>{t('taxIncluded')}</Heading>
           {taxes.map(({ tax_rate, gross_cents, tax_cents }) => (
-            <AmountRow key={tax_rate} label={t('taxIn', { rate: percent(tax_rate), amount: money(gross_cents) })} amount={money(tax_cents)} />
+            <AmountRow
+              key={tax_rate}
+              label={t('taxIn', { rate: percent(tax_rate), amount: money(gross_cents) })}
+              amount={money(tax_cents)}
+            />
           ))}
         </Card>
       )}
@@ -76,5 +84,7 @@ function PrintButton({ id }: { id: string }) {
       .catch((error) => showError(describeError(error)))
       .finally(() => setBusy(false));
   }
-  return <Button icon={Printer} label={t('print')} busy={busy} disabled={useOffline()} onPress={print} />;
+  return (
+    <Button icon={Printer} label={t('print')} busy={busy} disabled={useOffline()} onPress={print} />
+  );
 }

@@ -1,8 +1,8 @@
-import { BalanceRow } from '@/features/billing/balance-row';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useAuth } from '@/data/session';
 import { useRead } from '@/data/use-read';
 import { signOut } from '@/features/auth/auth';
+import { BalanceRow } from '@/features/billing/balance-row';
 import { PermissionRow } from '@/features/notices/permission-row';
 import { RoutinesCard } from '@/features/routines/routines-card';
 import { useTexts as useTabTexts } from '@/navigation/texts';
@@ -24,7 +24,10 @@ export function ProfileScreen() {
   const coop = useRead('getCoop').data;
   const points = useRead('listPickupPoints');
   const balance = useRead('getBalance');
-  const read = { ...points, refresh: () => Promise.allSettled([points.refresh(), balance.refresh()]) };
+  const read = {
+    ...points,
+    refresh: () => Promise.allSettled([points.refresh(), balance.refresh()]),
+  };
   if (!session) return null;
   const { profile, user } = session;
 

@@ -1,9 +1,9 @@
-import { up as billing } from './006-billing.ts';
 import type { Sql } from '../database.ts';
 import { up as core } from './001-core.ts';
 import { up as dashboard } from './002-dashboard.ts';
 import { up as plans } from './003-plans.ts';
 import { up as people } from './005-people.ts';
+import { up as billing } from './006-billing.ts';
 import { up as memberRoutines } from './007-member-routines.ts';
 import { up as standingOrders } from './008-standing-orders.ts';
 import { up as mail } from './009-mail.ts';

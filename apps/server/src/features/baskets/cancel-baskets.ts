@@ -54,7 +54,8 @@ export async function cancelBaskets(
       .set({
         status: 'cancelled',
         cancel_cause: cause,
-        is_free: false, is_charged: false,
+        is_free: false,
+        is_charged: false,
         extras_cents: 0,
         repeats_added: false,
       })

@@ -9,13 +9,25 @@ import { wordEntry } from './word-entry.ts';
 
 /** Empty before the first, which sorts before every month. */
 export async function lastClosedMonth({ tx }: Context): Promise<string> {
-  const last = await tx.selectFrom('closed_month').select('month').orderBy('month', 'desc').limit(1).executeTakeFirst();
+  const last = await tx
+    .selectFrom('closed_month')
+    .select('month')
+    .orderBy('month', 'desc')
+    .limit(1)
+    .executeTakeFirst();
   return last?.month ?? '';
 }
 
 /** Everyone with a balance gets a statement, so whoever is missing here had none. */
-export async function balancesAtEndOf({ tx }: Context, month: string): Promise<Map<string, number>> {
-  const rows = await tx.selectFrom('statement').select(['person_id', 'balance_cents']).where('month', '=', month).execute();
+export async function balancesAtEndOf(
+  { tx }: Context,
+  month: string,
+): Promise<Map<string, number>> {
+  const rows = await tx
+    .selectFrom('statement')
+    .select(['person_id', 'balance_cents'])
+    .where('month', '=', month)
+    .execute();
   return new Map(rows.map((row) => [row.person_id, row.balance_cents]));
 }
 
@@ -23,13 +35,23 @@ export async function balancesAtEndOf({ tx }: Context, month: string): Promise<M
 function entriesAfter({ tx }: Context, month: string, personId?: string) {
   return tx.selectFrom('entry').where((eb) => {
     const whose = eb.and(personId ? { person_id: personId } : {});
-    return eb.or([eb.and([eb('month', 'is', null), whose]), eb.and([eb('month', '>', month), whose])]);
+    return eb.or([
+      eb.and([eb('month', 'is', null), whose]),
+      eb.and([eb('month', '>', month), whose]),
+    ]);
   });
 }
 
-export async function getBalance(context: Context, personId: string, language: Language): Promise<Balance> {
+export async function getBalance(
+  context: Context,
+  personId: string,
+  language: Language,
+): Promise<Balance> {
   const { tx, settings } = context;
-  found(await tx.selectFrom('profile').select('id').where('id', '=', personId).executeTakeFirst(), 'person');
+  found(
+    await tx.selectFrom('profile').select('id').where('id', '=', personId).executeTakeFirst(),
+    'person',
+  );
   const month = await lastClosedMonth(context);
   const statements = await tx
     .selectFrom('statement')
@@ -38,7 +60,11 @@ export async function getBalance(context: Context, personId: string, language: L
     .where('month', '<=', month)
     .orderBy('month', 'desc')
     .execute();
-  const entries = await entriesAfter(context, month, personId).selectAll().orderBy('date', 'desc').orderBy('id', 'desc').execute();
+  const entries = await entriesAfter(context, month, personId)
+    .selectAll()
+    .orderBy('date', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
   return {
     ...balanceAfter(statements[0]?.balance_cents ?? 0, entries),
     payment_instructions: settings.payment_instructions,

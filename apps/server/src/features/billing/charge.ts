@@ -4,7 +4,13 @@ import { insertAll } from '../../db/bulk.ts';
 import { newId } from '../../db/ids.ts';
 import type { Services } from '../../services.ts';
 import { settleMembers } from '../baskets/settle.ts';
-import { type Chargeable, dueBaskets, dueOrders, priceBaskets, priceOrders } from './chargeables.ts';
+import {
+  type Chargeable,
+  dueBaskets,
+  dueOrders,
+  priceBaskets,
+  priceOrders,
+} from './chargeables.ts';
 
 const BATCH = 500;
 
@@ -24,24 +30,52 @@ export async function chargeDue(services: Services, personId?: string): Promise<
 
 /** Returns whether there may be more. */
 async function chargeBatch(context: Context, personId?: string): Promise<boolean> {
-  const baskets = await dueBaskets(context, personId).select(['id', 'member_id', 'status']).limit(BATCH).execute();
+  const baskets = await dueBaskets(context, personId)
+    .select(['id', 'member_id', 'status'])
+    .limit(BATCH)
+    .execute();
   if (baskets.length > 0) {
     // Whether a basket is free is fixed only once it is settled.
-    await settleMembers(context, baskets.filter(isOpen).map((basket) => basket.member_id));
-    await enter(context, 'basket', await priceBaskets(context, baskets.map(({ id }) => id)));
+    await settleMembers(
+      context,
+      baskets.filter(isOpen).map((basket) => basket.member_id),
+    );
+    await enter(
+      context,
+      'basket',
+      await priceBaskets(
+        context,
+        baskets.map(({ id }) => id),
+      ),
+    );
   }
   const orders = await dueOrders(context, personId).select('id').limit(BATCH).execute();
-  if (orders.length > 0) await enter(context, 'order', await priceOrders(context, orders.map(({ id }) => id)));
+  if (orders.length > 0)
+    await enter(
+      context,
+      'order',
+      await priceOrders(
+        context,
+        orders.map(({ id }) => id),
+      ),
+    );
   return baskets.length === BATCH || orders.length === BATCH;
 }
 
 /** An entry that is on no statement yet is replaced. One that is on a statement gets a correction. */
 async function enter({ tx }: Context, kind: 'basket' | 'order', chargeables: Chargeable[]) {
   const ids = chargeables.map(({ id }) => id);
-  const earlier = await tx.selectFrom('entry').select(['id', 'subject_id', 'lines', 'month']).where('subject_id', 'in', ids).execute();
+  const earlier = await tx
+    .selectFrom('entry')
+    .select(['id', 'subject_id', 'lines', 'month'])
+    .where('subject_id', 'in', ids)
+    .execute();
   const replaced = earlier.filter((entry) => !entry.month).map(({ id }) => id);
   if (replaced.length > 0) await tx.deleteFrom('entry').where('id', 'in', replaced).execute();
-  const issued = Map.groupBy(earlier.filter((entry) => entry.month), (entry) => entry.subject_id);
+  const issued = Map.groupBy(
+    earlier.filter((entry) => entry.month),
+    (entry) => entry.subject_id,
+  );
 
   const entries = chargeables.flatMap(({ id, person_id, date, lines: right }) => {
     const charged = issued.get(id)?.flatMap((entry): ChargeLine[] => JSON.parse(entry.lines));

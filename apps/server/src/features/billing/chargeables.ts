@@ -34,7 +34,14 @@ export async function priceBaskets({ tx }: Context, ids: string[]): Promise<Char
   const extras = await tx
     .selectFrom('basket_line')
     .innerJoin('product', 'product.id', 'product_id')
-    .select(['basket_id', 'product_id', 'name', 'added_qty as qty', 'unit_price_cents', 'basket_line.tax_rate'])
+    .select([
+      'basket_id',
+      'product_id',
+      'name',
+      'added_qty as qty',
+      'unit_price_cents',
+      'basket_line.tax_rate',
+    ])
     .where('basket_id', 'in', ids)
     .where('added_qty', '>', 0)
     .$narrowType<{ unit_price_cents: number; tax_rate: number }>()
@@ -57,10 +64,20 @@ export async function priceOrders({ tx }: Context, ids: string[]): Promise<Charg
     .execute();
   const lines = await tx
     .selectFrom('order_line')
-    .select(['order_id', 'product_id', 'name', 'supplied_qty as qty', 'unit_price_cents', 'tax_rate'])
+    .select([
+      'order_id',
+      'product_id',
+      'name',
+      'supplied_qty as qty',
+      'unit_price_cents',
+      'tax_rate',
+    ])
     .where('order_id', 'in', ids)
     .orderBy('position')
     .execute();
   const byOrder = Map.groupBy(lines, (line) => line.order_id);
-  return orders.map((order) => ({ ...order, lines: orderCharge(order, byOrder.get(order.id) ?? []) }));
+  return orders.map((order) => ({
+    ...order,
+    lines: orderCharge(order, byOrder.get(order.id) ?? []),
+  }));
 }

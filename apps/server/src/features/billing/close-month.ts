@@ -1,5 +1,12 @@
 import type { ClosedMonth } from '@food-basket/api/staff';
-import { addMonths, balanceAfter, type ChargeLine, lastDayOf, monthOf, taxByRate } from '@food-basket/rules';
+import {
+  addMonths,
+  balanceAfter,
+  type ChargeLine,
+  lastDayOf,
+  monthOf,
+  taxByRate,
+} from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { insertAll } from '../../db/bulk.ts';
 import { newId } from '../../db/ids.ts';
@@ -10,7 +17,9 @@ import { balancesAtEndOf, lastClosedMonth } from './balances.ts';
 import { charge } from './charge.ts';
 
 export function closedMonths({ tx }: Context) {
-  return tx.selectFrom('closed_month').select(['month', 'issued_on', 'statements', 'charges_cents', 'payments_cents']);
+  return tx
+    .selectFrom('closed_month')
+    .select(['month', 'issued_on', 'statements', 'charges_cents', 'payments_cents']);
 }
 
 /** One statement for everyone with a balance, or with an entry up to the month's end that is on none yet. */
@@ -24,10 +33,7 @@ async function draftStatements(context: Context, month: string) {
     .where('date', '<=', lastDayOf(month))
     .execute();
   const byPerson = Map.groupBy(entries, (entry) => entry.person_id);
-  const people = await tx
-    .selectFrom('profile')
-    .select(['id', 'display_name as name'])
-    .execute();
+  const people = await tx.selectFrom('profile').select(['id', 'display_name as name']).execute();
 
   const drafts = people
     .filter(({ id }) => byPerson.has(id) || opening.get(id))
@@ -45,16 +51,26 @@ export async function previewNextMonth(context: Context) {
   const last = await lastClosedMonth(context);
   const first = last
     ? undefined
-    : await context.tx.selectFrom('entry').select('date').orderBy('date').limit(1).executeTakeFirst();
+    : await context.tx
+        .selectFrom('entry')
+        .select('date')
+        .orderBy('date')
+        .limit(1)
+        .executeTakeFirst();
   const month = last ? addMonths(last, 1) : first && monthOf(first.date);
-  return month && month < monthOf(context.today) ? (await draftStatements(context, month)).totals : null;
+  return month && month < monthOf(context.today)
+    ? (await draftStatements(context, month)).totals
+    : null;
 }
 
 /** Earlier months that were never closed are closed with it. Closing again changes nothing. */
 export async function closeMonth(context: Context, month: string): Promise<ClosedMonth> {
   const { tx, today, settings } = context;
   if (month >= monthOf(today)) throw wrongField('month', 'A month can be closed once it is over');
-  const closed = await closedMonths(context).where('month', '>=', month).orderBy('month').executeTakeFirst();
+  const closed = await closedMonths(context)
+    .where('month', '>=', month)
+    .orderBy('month')
+    .executeTakeFirst();
   if (closed) return closed;
 
   await charge(context);
@@ -64,7 +80,9 @@ export async function closeMonth(context: Context, month: string): Promise<Close
     .select((eb) => eb.fn.max<number | null>('number').as('lastNumber'))
     .executeTakeFirstOrThrow();
   const { name: coop_name, currency, coop_details, payment_instructions } = settings;
-  await insertAll(tx, 'closed_month', [{ ...totals, issued_on: today, coop_name, currency, coop_details, payment_instructions }]);
+  await insertAll(tx, 'closed_month', [
+    { ...totals, issued_on: today, coop_name, currency, coop_details, payment_instructions },
+  ]);
   await insertAll(
     tx,
     'statement',
@@ -75,10 +93,17 @@ export async function closeMonth(context: Context, month: string): Promise<Close
       month,
       person_id: person.id,
       person_name: person.name,
-      taxes: JSON.stringify(taxByRate(entries.flatMap((entry): ChargeLine[] => JSON.parse(entry.lines)))),
+      taxes: JSON.stringify(
+        taxByRate(entries.flatMap((entry): ChargeLine[] => JSON.parse(entry.lines))),
+      ),
     })),
   );
-  await tx.updateTable('entry').set({ month }).where('month', 'is', null).where('date', '<=', lastDayOf(month)).execute();
+  await tx
+    .updateTable('entry')
+    .set({ month })
+    .where('month', 'is', null)
+    .where('date', '<=', lastDayOf(month))
+    .execute();
   return { ...totals, issued_on: today };
 }
 
@@ -97,7 +122,12 @@ export async function closeMonthAndTell(context: Context, month: string): Promis
     .execute();
   await notify(
     context,
-    readers.map(({ person_id, role }) => ({ recipient_id: person_id, audience: role, kind: 'statement_issued', params: { month } })),
+    readers.map(({ person_id, role }) => ({
+      recipient_id: person_id,
+      audience: role,
+      kind: 'statement_issued',
+      params: { month },
+    })),
   );
   return closed;
 }

@@ -11,6 +11,13 @@ interface Wanted {
   language?: Language | undefined;
 }
 
-export async function printMonth(services: Services, { language = 'en', ...filter }: Wanted): Promise<string> {
-  return statementPage(await read(services, (context) => readStatements(context, filter, (chosen) => chosen ?? language)));
+export async function printMonth(
+  services: Services,
+  { language = 'en', ...filter }: Wanted,
+): Promise<string> {
+  return statementPage(
+    await read(services, (context) =>
+      readStatements(context, filter, (chosen) => chosen ?? language),
+    ),
+  );
 }

@@ -10,7 +10,10 @@ import { recordEntries, undoEntry } from './record.ts';
 import { statementPage } from './statement-page.ts';
 import { getStatement, listStatements } from './statements.ts';
 
-const billingSettings = ({ payment_instructions, coop_details }: Settings) => ({ payment_instructions, coop_details });
+const billingSettings = ({ payment_instructions, coop_details }: Settings) => ({
+  payment_instructions,
+  coop_details,
+});
 
 export const billingRoutes = {
   getBalance: {
@@ -42,7 +45,10 @@ export const billingRoutes = {
     return { id };
   },
   async recordPayments(context, { body: { payments, ...details } }) {
-    await recordEntries(context, payments.map((payment) => ({ ...payment, ...details, kind: 'payment' })));
+    await recordEntries(
+      context,
+      payments.map((payment) => ({ ...payment, ...details, kind: 'payment' })),
+    );
     return { payments: payments.length };
   },
   async undoEntry(context, { params }) {
@@ -50,7 +56,8 @@ export const billingRoutes = {
     return params;
   },
 
-  listMonths: async (context) => wholeList(await closedMonths(context).orderBy('month', 'desc').execute()),
+  listMonths: async (context) =>
+    wholeList(await closedMonths(context).orderBy('month', 'desc').execute()),
   previewMonth: {
     async direct({ services, read }) {
       await chargeDue(services);
@@ -64,13 +71,17 @@ export const billingRoutes = {
       return write((context) => closeMonthAndTell(context, body.month));
     },
   },
-  listStatements: async (context, { query }) => wholeList(await listStatements(context, query.month)),
+  listStatements: async (context, { query }) =>
+    wholeList(await listStatements(context, query.month)),
   printStatements: {
     direct: async ({ services, query }) => ({
-      html: await (query.person_id ? printMonth(services, query) : runInWorker(services, 'printMonth', query)),
+      html: await (query.person_id
+        ? printMonth(services, query)
+        : runInWorker(services, 'printMonth', query)),
     }),
   },
-  getPersonStatement: async (context, { params }) => (await getStatement(context, params, 'en')).statement,
+  getPersonStatement: async (context, { params }) =>
+    (await getStatement(context, params, 'en')).statement,
 
   getBillingSettings: async ({ settings }) => billingSettings(settings),
   async updateBillingSettings({ tx, settings }, { body }) {

@@ -10,7 +10,11 @@ type Formats = ReturnType<typeof createFormats>;
 
 function createFormats(language: Language, currency: string) {
   const locale = LOCALES[language];
-  const money = new Intl.NumberFormat(locale, { style: 'currency', currency, signDisplay: 'negative' });
+  const money = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    signDisplay: 'negative',
+  });
   const percent = new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 2 });
   const dates = (options: Intl.DateTimeFormatOptions) => {
     const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
@@ -26,14 +30,24 @@ function createFormats(language: Language, currency: string) {
 }
 
 /** Every text on the page passes through here, so what people typed stays text. */
-const tag = (name: string, text: string | number) => `<${name}>${escapeHtml(String(text))}</${name}>`;
-const row = (cell: 'td' | 'th', texts: (string | number)[]) => `<tr>${texts.map((text) => tag(cell, text)).join('')}</tr>`;
+const tag = (name: string, text: string | number) =>
+  `<${name}>${escapeHtml(String(text))}</${name}>`;
+const row = (cell: 'td' | 'th', texts: (string | number)[]) =>
+  `<tr>${texts.map((text) => tag(cell, text)).join('')}</tr>`;
 
-function entryRows({ date, title, note, lines, amount_cents }: Entry, { words, money, rate, ...formats }: Formats) {
+function entryRows(
+  { date, title, note, lines, amount_cents }: Entry,
+  { words, money, rate, ...formats }: Formats,
+) {
   const head = [formats.date(date), note ? `${title} · ${note}` : title];
-  const figures = (line: Entry['lines'][number]) => [line.qty, line.is_free ? words.free : money(line.unit_price_cents), rate(line.tax_rate)];
+  const figures = (line: Entry['lines'][number]) => [
+    line.qty,
+    line.is_free ? words.free : money(line.unit_price_cents),
+    rate(line.tax_rate),
+  ];
   const [only] = lines;
-  if (lines.length === 1 && only?.name === title) return row('td', [...head, ...figures(only), money(amount_cents)]);
+  if (lines.length === 1 && only?.name === title)
+    return row('td', [...head, ...figures(only), money(amount_cents)]);
   return [
     row('td', [...head, '', '', '', money(amount_cents)]),
     ...lines.map((line) => row('td', ['', line.name, ...figures(line), money(line.amount_cents)])),
@@ -44,7 +58,12 @@ function sheet({ statement, language }: WordedStatement, formats: Formats) {
   const { words, money, rate } = formats;
   const { taxes, balance_cents, payment_instructions } = statement;
   const taxRows = taxes.map(({ tax_rate, gross_cents, tax_cents }) =>
-    row('td', [rate(tax_rate), money(gross_cents - tax_cents), money(tax_cents), money(gross_cents)]),
+    row('td', [
+      rate(tax_rate),
+      money(gross_cents - tax_cents),
+      money(tax_cents),
+      money(gross_cents),
+    ]),
   );
   return `<article lang="${language}">
 <header>

@@ -11,7 +11,12 @@ export interface WordedStatement {
 }
 
 export async function listStatements({ tx }: Context, month: string): Promise<StatementRow[]> {
-  const rows = await tx.selectFrom('statement').selectAll().where('month', '=', month).orderBy('number').execute();
+  const rows = await tx
+    .selectFrom('statement')
+    .selectAll()
+    .where('month', '=', month)
+    .orderBy('number')
+    .execute();
   return rows.map((row) => ({ ...row, taxes: JSON.parse(row.taxes) }));
 }
 
@@ -21,7 +26,11 @@ export async function readStatements(
   filter: Partial<Record<'id' | 'month' | 'person_id', string>>,
   languageOf: (chosen: Language | null) => Language,
 ): Promise<WordedStatement[]> {
-  const matching = tx.selectFrom('statement').where((eb) => eb.and(filter)).selectAll().as('statement');
+  const matching = tx
+    .selectFrom('statement')
+    .where((eb) => eb.and(filter))
+    .selectAll()
+    .as('statement');
   const rows = await tx
     .selectFrom(matching)
     .innerJoin('closed_month', 'closed_month.month', 'statement.month')
@@ -35,7 +44,9 @@ export async function readStatements(
   const entries = await tx
     .selectFrom(matching)
     .innerJoin('entry', (join) =>
-      join.onRef('entry.month', '=', 'statement.month').onRef('entry.person_id', '=', 'statement.person_id'),
+      join
+        .onRef('entry.month', '=', 'statement.month')
+        .onRef('entry.person_id', '=', 'statement.person_id'),
     )
     .selectAll('entry')
     .orderBy('date')
@@ -48,7 +59,11 @@ export async function readStatements(
     const own = byStatement.get(row.month + row.person_id) ?? [];
     return {
       language,
-      statement: { ...row, taxes: JSON.parse(row.taxes), entries: own.map((entry) => wordEntry(entry, language)) },
+      statement: {
+        ...row,
+        taxes: JSON.parse(row.taxes),
+        entries: own.map((entry) => wordEntry(entry, language)),
+      },
     };
   });
 }

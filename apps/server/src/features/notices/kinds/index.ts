@@ -1,5 +1,5 @@
-import { billingNotices } from './billing.ts';
 import { actingForNotices } from './acting-for.ts';
+import { billingNotices } from './billing.ts';
 import { orderNotices } from './orders.ts';
 import { pickupPointNotices } from './pickup-points.ts';
 import { planNotices } from './plans.ts';
