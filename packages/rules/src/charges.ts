@@ -1,4 +1,5 @@
 import { basketTotals } from './money.ts';
+import { type ExtrasLine, type Sold, type SuppliedLine, soldExtras, soldOn } from './supply.ts';
 
 export const CHARGE_LINE_KINDS = ['basket', 'free_basket', 'product', 'shortage', 'other'] as const;
 
@@ -13,38 +14,47 @@ export interface ChargeLine {
   tax_rate: number;
 }
 
-type Supplied = Required<Omit<ChargeLine, 'kind'>>;
+type Named = { name: string; substitute_name: string | null };
 type ChargedBasket = Parameters<typeof basketTotals>[0] & { status: string; tax_rate: number };
 
-function productLines(supplied: readonly Supplied[]): ChargeLine[] {
-  return supplied
-    .filter((line) => line.qty > 0)
-    .map(({ product_id, name, qty, unit_price_cents, tax_rate }) => ({
+function productLines<Line extends Named & { product_id: string }>(
+  lines: readonly Line[],
+  soldOf: (line: Line) => Sold[],
+): ChargeLine[] {
+  return lines.flatMap((line) =>
+    soldOf(line).map((sold) => ({
+      ...sold,
       kind: 'product',
-      product_id,
-      name,
-      qty,
-      unit_price_cents,
-      tax_rate,
-    }));
+      name: sold.product_id === line.product_id ? line.name : (line.substitute_name ?? ''),
+    })),
+  );
 }
 
 /** What a basket costs, line by line. It adds up to the total that the app shows. */
-export function basketCharge(basket: ChargedBasket, extras: readonly Supplied[]): ChargeLine[] {
+export function basketCharge(
+  basket: ChargedBasket,
+  lines: readonly (ExtrasLine & Named)[],
+): ChargeLine[] {
   if (basket.status === 'cancelled') return [];
-  const { price_cents } = basketTotals(basket);
-  const own = { qty: 1, tax_rate: basket.tax_rate };
+  const { price_cents, credit_cents } = basketTotals(basket);
+  const own = (kind: ChargeLine['kind'], unit_price_cents: number) => ({
+    kind,
+    qty: 1,
+    unit_price_cents,
+    tax_rate: basket.tax_rate,
+  });
   return [
-    { ...own, kind: basket.is_free ? 'free_basket' : 'basket', unit_price_cents: price_cents },
-    ...productLines(extras),
+    own(basket.is_free ? 'free_basket' : 'basket', price_cents),
+    ...(credit_cents > 0 ? [own('shortage', -credit_cents)] : []),
+    ...productLines(lines, soldExtras),
   ];
 }
 
 export function orderCharge(
   order: { voided_at: string | null },
-  supplied: readonly Supplied[],
+  lines: readonly (SuppliedLine & Named)[],
 ): ChargeLine[] {
-  return order.voided_at ? [] : productLines(supplied);
+  return order.voided_at ? [] : productLines(lines, soldOn);
 }
 
 export function takenBack(lines: readonly ChargeLine[]): ChargeLine[] {

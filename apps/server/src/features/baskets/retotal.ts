@@ -17,7 +17,11 @@ export async function retotalBaskets({ tx }: Context, basketIds: readonly string
       return { id, values: { extras_cents: extrasTotal(own), missing_cents: missingTotal(own) } };
     });
     await updateAlike(baskets, (totals, alike) =>
-      tx.updateTable('basket').set(totals).where('id', 'in', alike).execute(),
+      tx
+        .updateTable('basket')
+        .set({ ...totals, is_charged: false })
+        .where('id', 'in', alike)
+        .execute(),
     );
   }
 }

@@ -34,17 +34,11 @@ export async function priceBaskets({ tx }: Context, ids: string[]): Promise<Char
   const extras = await tx
     .selectFrom('basket_line')
     .innerJoin('product', 'product.id', 'product_id')
-    .select([
-      'basket_id',
-      'product_id',
-      'name',
-      'added_qty as qty',
-      'unit_price_cents',
-      'basket_line.tax_rate',
-    ])
+    .leftJoin('product as substitute', 'substitute.id', 'substitute_id')
+    .selectAll('basket_line')
+    .select(['product.name', 'substitute.name as substitute_name'])
     .where('basket_id', 'in', ids)
     .where('added_qty', '>', 0)
-    .$narrowType<{ unit_price_cents: number; tax_rate: number }>()
     .execute();
   const byBasket = Map.groupBy(extras, (line) => line.basket_id);
   return baskets.map((basket) => ({
@@ -64,14 +58,9 @@ export async function priceOrders({ tx }: Context, ids: string[]): Promise<Charg
     .execute();
   const lines = await tx
     .selectFrom('order_line')
-    .select([
-      'order_id',
-      'product_id',
-      'name',
-      'supplied_qty as qty',
-      'unit_price_cents',
-      'tax_rate',
-    ])
+    .leftJoin('product as substitute', 'substitute.id', 'substitute_id')
+    .selectAll('order_line')
+    .select('substitute.name as substitute_name')
     .where('order_id', 'in', ids)
     .orderBy('position')
     .execute();

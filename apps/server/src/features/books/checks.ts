@@ -63,8 +63,8 @@ const checks: Check[] = [
     `select 'The charge for basket ' || id as subject,
       (select coalesce(sum(amount_cents), 0) from entry where subject_id = basket.id) as stored,
       case when status = 'cancelled' then 0
-        when is_free then extras_cents
-        else price_cents + extras_cents end as worked_out
+        when is_free or missing_cents > price_cents then extras_cents
+        else price_cents - missing_cents + extras_cents end as worked_out
     from basket where is_charged
     union all
     select 'The charge for order ' || id,
