@@ -8,6 +8,11 @@ const { INIT_CWD = '', npm_command = '', _PACOTE_NO_PREPARE_: isFetchingTools } 
 const isPacking = ['pack', 'publish'].includes(npm_command);
 const isFromElsewhere = !(resolve(INIT_CWD) + sep).startsWith(root);
 
+if (isFetchingTools && process.env.npm_config_global && !process.env.npm_config_install_links) {
+  // npm would leave a link to its temporary clone, and then delete the clone.
+  console.error('To install from a git URL, run: npm install --global --install-links URL');
+  process.exit(1);
+}
 if (!isFetchingTools && (isPacking || isFromElsewhere)) {
   await import('./run.js');
 }

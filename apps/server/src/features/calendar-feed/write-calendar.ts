@@ -33,7 +33,8 @@ export async function writeCalendar(
     .orderBy('delivery_date')
     .execute();
   return ical({
-    name: settings.name,
+    // The library escapes an event's texts, but not the calendar's name.
+    name: settings.name.replace(/\s+/g, ' '),
     prodId: { company: 'Food Basket', product: 'Pickups', language: language.toUpperCase() },
     ttl: REFRESH_SECONDS,
     events: baskets.map((basket) => {
