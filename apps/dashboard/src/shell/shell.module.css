@@ -36,8 +36,9 @@
 }
 
 .sign {
-  font: 600 1.25rem / 1.2 var(--mantine-font-family-headings);
+  font: 600 1.125rem / 1.2 var(--mantine-font-family-headings);
   overflow-wrap: anywhere;
+  text-wrap: balance;
 }
 
 .navigation {

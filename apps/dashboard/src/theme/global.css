@@ -17,6 +17,12 @@ body {
   --button-height-sm: var(--control-height);
 }
 
+/* A hairline is too faint to show where a field is at night. */
+:where([data-mantine-color-scheme="dark"])
+  .mantine-Input-wrapper:where([data-variant="default"]:not([data-error], :focus-within)) {
+  --input-bd: color-mix(in srgb, var(--line), var(--muted) 35%);
+}
+
 .mantine-Input-wrapper {
   --input-height-sm: var(--control-height);
 }
@@ -32,6 +38,10 @@ body {
 .mantine-Badge-root {
   flex-shrink: 0;
   letter-spacing: 0;
+}
+
+.mantine-Modal-content {
+  border: 1px solid var(--line);
 }
 
 .mantine-Modal-title,

@@ -21,7 +21,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
       cssVariablesResolver={cssVariables}
       forceColorScheme={printing ? 'light' : system}
     >
-      <Notifications position="bottom-center" limit={3} />
+      <Notifications position="bottom-left" containerWidth={340} limit={3} />
       <LucideProvider size={18}>{children}</LucideProvider>
     </MantineProvider>
   );

@@ -3,7 +3,7 @@ import { colors, variantColors } from './colors.ts';
 
 const defaults = (defaultProps: Record<string, unknown>) => ({ defaultProps });
 const closeButtonProps = { 'aria-label': 'Close', size: 'lg' };
-const overlayProps = { backgroundOpacity: 0.45, color: '#141813' };
+const overlayProps = { backgroundOpacity: 0.55, color: '#0B0D0A' };
 
 export const theme = createTheme({
   colors,
@@ -31,6 +31,7 @@ export const theme = createTheme({
     Anchor: defaults({ underline: 'always' }),
     Badge: defaults({ variant: 'light', size: 'lg', tt: 'none', fw: 600 }),
     Card: defaults({ withBorder: true, radius: 'lg', padding: 'lg' }),
+    Chip: defaults({ variant: 'light' }),
     Checkbox: defaults({ radius: 'xs', iconColor: 'var(--on-leaf)' }),
     Drawer: defaults({
       position: 'right',

@@ -20,7 +20,7 @@ const components: Components = {
   h1: 'h2',
   h2: 'h3',
   a: ({ href = '', children }) => (
-    <Anchor component={Link} to={href}>
+    <Anchor component={Link} to={href} td="underline">
       {children}
     </Anchor>
   ),

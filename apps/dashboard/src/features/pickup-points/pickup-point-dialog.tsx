@@ -38,7 +38,7 @@ export function PickupPointDialog({
       form={form}
       title={point?.name ?? 'New pickup point'}
       action={point ? 'Save' : 'Add'}
-      size={600}
+      size={640}
       onClose={onClose}
     >
       <TextInput label="Name" data-autofocus {...form.getInputProps('name')} />
@@ -60,13 +60,7 @@ export function PickupPointDialog({
         >
           <Group gap={6} mb={4}>
             {WEEKDAYS.map((name, index) => (
-              <Chip
-                key={name}
-                value={String(index + 1)}
-                variant="light"
-                size="md"
-                aria-label={name}
-              >
+              <Chip key={name} value={String(index + 1)} size="md" aria-label={name}>
                 {shortWeekday(index + 1)}
               </Chip>
             ))}

@@ -45,28 +45,31 @@ export function useProductFilters(products: StaffProduct[], categories: Category
     );
   }, [products, search, show, category, archived]);
 
-  const toolbar = (
-    <>
-      <SearchInput label="Search products" onSearch={setSearch} />
-      <NativeSelect
-        aria-label="Category"
-        radius="xl"
-        data={[{ value: '', label: 'All categories' }, ...categoryOptions(categories)]}
-        value={category}
-        onChange={(event) =>
-          setAddress({ show, category: event.currentTarget.value }, { replace: true })
-        }
-      />
-      <NativeSelect
-        aria-label="Show"
-        radius="xl"
-        data={Object.entries(VIEWS).map(([value, { label }]) => ({ value, label }))}
-        value={show}
-        onChange={(event) =>
-          setAddress({ show: event.currentTarget.value, category }, { replace: true })
-        }
-      />
-    </>
+  const toolbar = useMemo(
+    () => (
+      <>
+        <SearchInput label="Search products" onSearch={setSearch} />
+        <NativeSelect
+          aria-label="Category"
+          radius="xl"
+          data={[{ value: '', label: 'All categories' }, ...categoryOptions(categories)]}
+          value={category}
+          onChange={(event) =>
+            setAddress({ show, category: event.currentTarget.value }, { replace: true })
+          }
+        />
+        <NativeSelect
+          aria-label="Show"
+          radius="xl"
+          data={Object.entries(VIEWS).map(([value, { label }]) => ({ value, label }))}
+          value={show}
+          onChange={(event) =>
+            setAddress({ show: event.currentTarget.value, category }, { replace: true })
+          }
+        />
+      </>
+    ),
+    [categories, category, show, setAddress],
   );
   return { matches, toolbar, archived };
 }

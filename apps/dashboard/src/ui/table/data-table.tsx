@@ -8,8 +8,8 @@ import { ExportMenu } from '../export-menu.tsx';
 import { Empty } from '../states.tsx';
 import type { Column } from './column.ts';
 import classes from './table.module.css';
+import { TableBody } from './table-body.tsx';
 import { TableHead } from './table-head.tsx';
-import { TableRow } from './table-row.tsx';
 import { toSheet } from './to-sheet.ts';
 import { useSortedRows } from './use-sorted-rows.ts';
 import { useVisibleRows } from './use-visible-rows.ts';
@@ -40,13 +40,13 @@ const NARROWEST_COLUMN = 130;
 export function DataTable<Row extends object>(props: Props<Row>) {
   const { name, columns, rowKey, onOpen, toolbar, empty, paging } = props;
   const { rows, ...sorting } = useSortedRows(props.rows, columns);
-  const { scroller, start, end, above, below, measure } = useVisibleRows(rows.length);
+  const view = useVisibleRows(rows.length);
   const minWidth = columns.reduce(
     (sum, column) => sum + (column.width ?? column.minWidth ?? NARROWEST_COLUMN),
     0,
   );
 
-  const loadMore = paging?.hasMore && end > rows.length - 10 ? paging.loadMore : undefined;
+  const loadMore = paging?.hasMore && view.end > rows.length - 10 ? paging.loadMore : undefined;
   useEffect(() => loadMore?.(), [loadMore]);
 
   const format = useFormat();
@@ -68,7 +68,7 @@ export function DataTable<Row extends object>(props: Props<Row>) {
         </Group>
       </Group>
       <section
-        ref={scroller}
+        ref={view.scroller}
         className={classes.scroller}
         style={{ maxHeight: props.maxHeight }}
         aria-label={`${name} table`}
@@ -86,20 +86,7 @@ export function DataTable<Row extends object>(props: Props<Row>) {
           >
             {/* Sorting part of a list would put the wrong rows first. */}
             <TableHead columns={columns} sorting={paging?.hasMore ? undefined : sorting} />
-            <tbody>
-              {above > 0 && <tr style={{ height: above }} />}
-              {rows.slice(start, end).map((row, offset) => (
-                <TableRow
-                  key={rowKey(row)}
-                  row={row}
-                  index={start + offset}
-                  columns={columns}
-                  onOpen={onOpen}
-                  measure={measure}
-                />
-              ))}
-              {below > 0 && <tr style={{ height: below }} />}
-            </tbody>
+            <TableBody rows={rows} columns={columns} rowKey={rowKey} onOpen={onOpen} view={view} />
           </table>
         )}
       </section>

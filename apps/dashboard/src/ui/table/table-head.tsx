@@ -1,4 +1,4 @@
-import { UnstyledButton, VisuallyHidden } from '@mantine/core';
+import { VisuallyHidden } from '@mantine/core';
 import { ArrowDown, ArrowUp } from 'lucide-react';
 import { type Column, isNumeric } from './column.ts';
 import classes from './table.module.css';
@@ -19,11 +19,11 @@ export function TableHead<Row>({ columns, sorting }: Props<Row>) {
           const { header } = column;
           const direction = sorting?.direction(header);
           const label = sorting ? (
-            <UnstyledButton className={classes.sort} onClick={() => sorting.toggle(header)}>
+            <button type="button" className={classes.sort} onClick={() => sorting.toggle(header)}>
               {header}
               {direction === 'asc' && <ArrowUp size={14} />}
               {direction === 'desc' && <ArrowDown size={14} />}
-            </UnstyledButton>
+            </button>
           ) : (
             header
           );

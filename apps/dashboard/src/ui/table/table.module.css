@@ -50,7 +50,12 @@
   gap: 0.25rem;
   align-items: center;
   height: 2.25rem;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
   font: inherit;
+  cursor: pointer;
 }
 
 .row {
@@ -75,6 +80,7 @@
 }
 
 .opener {
+  display: block;
   width: 100%;
   font: inherit;
   font-weight: 600;

@@ -1,7 +1,7 @@
 import type { Category, List } from '@food-basket/api';
 import type { StaffProduct } from '@food-basket/api/staff';
 import { Kbd, Text } from '@mantine/core';
-import { useHotkeys } from '@mantine/hooks';
+import { useHotkeys, useMediaQuery } from '@mantine/hooks';
 import { Carrot, SearchX } from 'lucide-react';
 import { useMemo } from 'react';
 import type { KeyedMutator } from 'swr';
@@ -31,10 +31,22 @@ const noMatches = (
   </Empty>
 );
 
+const hint = (
+  <Text size="xs" c="dimmed" mt="xs" px={20} className="no-print">
+    Each cell saves as you leave it. Move with the arrow keys and type over a cell. In Stock,{' '}
+    <Kbd size="xs">12</Kbd> is a count and <Kbd size="xs">+5</Kbd> a change.{' '}
+    <Kbd size="xs">Ctrl Z</Kbd> undoes.
+  </Text>
+);
+
 export function ProductGrid({ products, categories, mutate, open }: Props) {
   const { unsaved, edit, undo } = useEdits(mutate, categories);
   const { matches, toolbar, archived } = useProductFilters(products, categories);
-  const columns = useMemo(() => gridColumns(categories, archived), [categories, archived]);
+  const roomy = useMediaQuery('(min-width: 60rem)', true, { getInitialValueInEffect: false });
+  const columns = useMemo(
+    () => gridColumns(categories, { archived, roomy }),
+    [categories, archived, roomy],
+  );
   const grid = useMemo(() => ({ categories, edit, open }), [categories, edit, open]);
   const rows = useMemo(
     () => matches.map((product) => withEdits(product, unsaved)),
@@ -54,11 +66,7 @@ export function ProductGrid({ products, categories, mutate, open }: Props) {
           toolbar={toolbar}
           empty={products.length ? noMatches : noProducts}
         />
-        <Text size="xs" c="dimmed" mt="xs" px={20} className="no-print">
-          {unsaved.length ? 'Saving…' : 'Each cell saves as you leave it.'} Move with the arrow keys
-          and type over a cell. In Stock, <Kbd size="xs">12</Kbd> is a count and{' '}
-          <Kbd size="xs">+5</Kbd> a change. <Kbd size="xs">Ctrl Z</Kbd> undoes.
-        </Text>
+        {hint}
       </div>
     </GridContext>
   );

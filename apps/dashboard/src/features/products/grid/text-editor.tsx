@@ -66,13 +66,7 @@ export function TextEditor({ product, field, typed, onClose }: Props) {
   }
 
   return (
-    <Tooltip
-      opened={problem !== null}
-      label={problem}
-      role="alert"
-      color="tomato"
-      position="bottom"
-    >
+    <>
       <input
         ref={input}
         className={classes.editor}
@@ -88,6 +82,16 @@ export function TextEditor({ product, field, typed, onClose }: Props) {
           if (document.activeElement !== currentTarget) leave(currentTarget.value);
         }}
       />
-    </Tooltip>
+      {problem && (
+        <Tooltip
+          opened
+          target={input}
+          label={problem}
+          role="alert"
+          color="tomato"
+          position="bottom"
+        />
+      )}
+    </>
   );
 }
