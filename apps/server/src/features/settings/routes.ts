@@ -3,6 +3,7 @@ import { dateOf } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import type { Routes } from '../../http/handler.ts';
 import { toWallTime } from '../../time.ts';
+import { generateBaskets } from '../plans/generate.ts';
 import type { Settings } from './settings.ts';
 
 function toCoop({ name, time_zone, currency }: Settings, { now, sendsMail }: Context): Coop {
@@ -15,6 +16,17 @@ function toCoop({ name, time_zone, currency }: Settings, { now, sendsMail }: Con
   };
 }
 
+/** A plan's cutoff is wall time, so in another zone its open baskets close at another instant. */
+async function moveCutoffs(before: Context, settings: Settings) {
+  const wallNow = toWallTime(before.now, settings.time_zone);
+  const context = { ...before, settings, wallNow, today: dateOf(wallNow) };
+  const members = await context.tx.selectFrom('membership').select('member_id').execute();
+  await generateBaskets(
+    context,
+    members.map((row) => row.member_id),
+  );
+}
+
 export const settingsRoutes = {
   getCoop: async (context) => toCoop(context.settings, context),
 
@@ -22,6 +34,7 @@ export const settingsRoutes = {
     const { tx, settings } = context;
     const updated = { ...settings, ...body };
     await tx.updateTable('settings').set(updated).execute();
+    if (updated.time_zone !== settings.time_zone) await moveCutoffs(context, updated);
     return toCoop(updated, context);
   },
 } satisfies Routes;
