@@ -54,7 +54,7 @@ export function EditableCell({
         <span className={classes.level} data-level={level}>
           {LEVELS[level]}
         </span>
-      )}
+      )}{' '}
       {shown}
     </Cell>
   );

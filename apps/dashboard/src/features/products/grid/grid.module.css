@@ -53,7 +53,7 @@
 }
 
 .level {
-  margin-right: 0.5rem;
+  margin-right: 0.25rem;
   padding: 0.125rem 0.5rem;
   border-radius: 1rem;
   background: var(--pale-carrot);
