@@ -14,8 +14,12 @@ export interface ChargeLine {
   tax_rate: number;
 }
 
-type Named = { name: string; substitute_name: string | null };
+type Named = Record<'name' | 'unit', string> &
+  Record<'substitute_name' | 'substitute_unit', string | null>;
 type ChargedBasket = Parameters<typeof basketTotals>[0] & { status: string; tax_rate: number };
+
+const withUnit = (name: string | null, unit: string | null) =>
+  unit ? `${name} (${unit})` : (name ?? '');
 
 function productLines<Line extends Named & { product_id: string }>(
   lines: readonly Line[],
@@ -25,7 +29,10 @@ function productLines<Line extends Named & { product_id: string }>(
     soldOf(line).map((sold) => ({
       ...sold,
       kind: 'product',
-      name: sold.product_id === line.product_id ? line.name : (line.substitute_name ?? ''),
+      name:
+        sold.product_id === line.product_id
+          ? withUnit(line.name, line.unit)
+          : withUnit(line.substitute_name, line.substitute_unit),
     })),
   );
 }

@@ -79,7 +79,7 @@ test('a statement never changes, and a later correction is on the next one', asy
     balance_cents: 0,
     taxes: [{ tax_rate: 1000, gross_cents: -600, tax_cents: -55 }],
     entries: [
-      { title: 'Correction · Order', date: '2026-10-02', lines: [{ name: 'Leeks', qty: -4 }] },
+      { title: 'Correction · Order', date: '2026-10-02', lines: [{ name: 'Leeks (kg)', qty: -4 }] },
       { title: 'Correction · Payment', amount_cents: 200 },
     ],
   });

@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { useFormat } from '../../data/coop.tsx';
 import { useRead } from '../../data/use-read.ts';
 import { useWrite } from '../../data/use-write.ts';
@@ -31,14 +31,16 @@ export function CloseMonth({ onClosed }: { onClosed: () => void }) {
         next && (
           <Section
             title={`${format.month(next.month)} is ready to close`}
-            about={`${count(next.statements, 'statement')}, with ${format.money(next.charges_cents)} charged and ${format.money(next.payments_cents)} paid. Record its shortages and payments first.`}
+            about={`${count(next.statements, 'statement')}, with ${format.money(next.charges_cents)} charged and ${format.money(next.payments_cents)} paid.`}
             actions={
               <Button loading={write.pending} onClick={() => close(next.month, next.statements)}>
                 Close {format.month(next.month)}
               </Button>
             }
           >
-            {null}
+            <Text>
+              Record its shortages and payments first. Anything later goes on the next statement.
+            </Text>
           </Section>
         )
       }

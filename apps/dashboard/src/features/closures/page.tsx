@@ -17,7 +17,7 @@ const COLUMNS: Column<Closure>[] = [
   { header: 'Last day', kind: 'date', value: (closure) => closure.to_date, width: 140 },
   { header: 'Where', value: (closure) => closure.pickup_point_name ?? 'Every pickup point' },
   { header: 'Reason', value: ({ reason }) => reason },
-  { header: 'Actions', cell: (closure) => <ReopenButton closure={closure} />, width: 140 },
+  { header: 'Actions', cell: (closure) => <ReopenButton closure={closure} />, width: 160 },
 ];
 
 function ReopenButton({ closure }: { closure: Closure }) {

@@ -27,7 +27,7 @@ export function AddProduct({ taken, onAdd }: { taken: Line[]; onAdd: (line: Line
       aria-label="Add a product"
       placeholder="Add a product"
       leftSection={<Plus />}
-      w={260}
+      w={220}
       searchable
       selectFirstOptionOnChange
       nothingFoundMessage="No such product"

@@ -19,10 +19,7 @@ interface Props {
 export function ContentsGrid({ deliveries, products, drafts }: Props) {
   const format = useFormat();
   const open = deliveries.filter((delivery) => delivery.is_open);
-  const qtyOf = (delivery: Delivery, { product_id }: Line) =>
-    drafts.linesOf(delivery).find((line) => line.product_id === product_id)?.default_qty ?? 0;
-  const worthOf = (delivery: Delivery) =>
-    drafts.linesOf(delivery).reduce((sum, line) => sum + line.default_qty * line.price_cents, 0);
+  const { qtyOf, neededOf } = drafts;
 
   function remove({ product_id }: Line) {
     for (const delivery of open)
@@ -32,24 +29,8 @@ export function ContentsGrid({ deliveries, products, drafts }: Props) {
       );
   }
 
-  function againstPrice(delivery: Delivery) {
-    const over = worthOf(delivery) - delivery.price_cents;
-    if (over === 0) return 'The same';
-    return (
-      <Text inherit c={over < 0 ? 'carrot' : 'leaf'} fw={600}>
-        {format.money(Math.abs(over))} {over < 0 ? 'under' : 'over'}
-      </Text>
-    );
-  }
-
-  const totals = {
-    'Value of the contents': (delivery: Delivery) => format.money(worthOf(delivery)),
-    'Basket price': (delivery: Delivery) => format.money(delivery.price_cents),
-    'Value against price': againstPrice,
-  };
-
   return (
-    <Table.ScrollContainer minWidth={420 + 110 * deliveries.length} type="native">
+    <Table.ScrollContainer minWidth={400 + 140 * deliveries.length} type="native">
       <Table className={classes.grid} aria-label="Contents" verticalSpacing={6}>
         <Table.Thead>
           <Table.Tr>
@@ -72,6 +53,20 @@ export function ContentsGrid({ deliveries, products, drafts }: Props) {
           </Table.Tr>
         </Table.Thead>
         <Table.Tbody>
+          <Table.Tr className={classes.worth}>
+            <Table.Th scope="row">
+              <b>Value against price</b>
+              <Text size="xs" c="dimmed">
+                At today’s product prices
+              </Text>
+            </Table.Th>
+            {deliveries.map((delivery) => (
+              <Table.Td key={delivery.plan_id}>
+                <Worth lines={drafts.linesOf(delivery)} price={delivery.price_cents} />
+              </Table.Td>
+            ))}
+            <Table.Td colSpan={2} />
+          </Table.Tr>
           {products.map((product) => (
             <Table.Tr key={product.product_id}>
               <Table.Th scope="row">
@@ -117,14 +112,7 @@ export function ContentsGrid({ deliveries, products, drafts }: Props) {
                 </Table.Td>
               ))}
               <Table.Td>
-                <b>
-                  {format.number(
-                    deliveries.reduce(
-                      (sum, delivery) => sum + delivery.baskets * qtyOf(delivery, product),
-                      0,
-                    ),
-                  )}
-                </b>{' '}
+                <b>{format.number(neededOf(deliveries, product))}</b>{' '}
                 <Text span inherit c="dimmed">
                   × {product.unit}
                 </Text>
@@ -141,18 +129,22 @@ export function ContentsGrid({ deliveries, products, drafts }: Props) {
             </Table.Tr>
           ))}
         </Table.Tbody>
-        <Table.Tfoot>
-          {Object.entries(totals).map(([label, total]) => (
-            <Table.Tr key={label}>
-              <Table.Th scope="row">{label}</Table.Th>
-              {deliveries.map((delivery) => (
-                <Table.Td key={delivery.plan_id}>{total(delivery)}</Table.Td>
-              ))}
-              <Table.Td colSpan={2} />
-            </Table.Tr>
-          ))}
-        </Table.Tfoot>
       </Table>
     </Table.ScrollContainer>
+  );
+}
+
+function Worth({ lines, price }: { lines: Line[]; price: number }) {
+  const { money } = useFormat();
+  const worth = lines.reduce((sum, line) => sum + line.default_qty * line.price_cents, 0);
+  return (
+    <>
+      <b>{money(worth)}</b> / {money(price)}
+      <Text size="xs" fw={600} c={worth < price ? 'carrot' : 'leaf'}>
+        {worth === price
+          ? 'The same'
+          : `${money(Math.abs(worth - price))} ${worth < price ? 'under' : 'over'}`}
+      </Text>
+    </>
   );
 }

@@ -31,8 +31,9 @@
   & tbody th {
     font-weight: 400;
   }
+}
 
-  & tfoot {
-    border-top: 2px solid var(--line);
-  }
+.worth {
+  background: var(--ground);
+  white-space: nowrap;
 }

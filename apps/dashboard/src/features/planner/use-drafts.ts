@@ -26,9 +26,14 @@ export function useDrafts() {
   );
   const seenOf = (delivery: Delivery) =>
     changed.find(({ seen }) => keyOf(seen) === keyOf(delivery))?.seen;
+  const qtyOf = (delivery: Delivery, { product_id }: Line) =>
+    linesOf(delivery).find((line) => line.product_id === product_id)?.default_qty ?? 0;
 
   return {
     linesOf,
+    qtyOf,
+    neededOf: (deliveries: Delivery[], product: Line) =>
+      deliveries.reduce((sum, delivery) => sum + delivery.baskets * qtyOf(delivery, product), 0),
     unsaved: changed.map(({ seen, lines }) => ({
       plan_id: seen.plan_id,
       date: seen.date,

@@ -3,6 +3,7 @@ import { Button, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Copy, ShoppingBasket } from 'lucide-react';
 import { useFormat } from '../../data/coop.tsx';
+import { ExportMenu } from '../../ui/export-menu.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Empty, Problem } from '../../ui/states.tsx';
 import { AddProduct } from './add-product.tsx';
@@ -26,23 +27,38 @@ export function WeekEditor({ deliveries, drafts }: { deliveries: Delivery[]; dra
       drafts.setLines(delivery, withLine(drafts.linesOf(delivery), line));
   }
 
+  const toSheet = () => ({
+    columns: ['Product', 'Unit', ...deliveries.map(({ plan_name }) => plan_name), 'Needed'].map(
+      (header) => ({ header }),
+    ),
+    rows: products.map((product) => [
+      product.name,
+      product.unit,
+      ...deliveries.map((delivery) => drafts.qtyOf(delivery, product)),
+      drafts.neededOf(deliveries, product),
+    ]),
+  });
+
   return (
     <Section
       title={format.longDate(firstDate)}
       about={
         firstCutoff
-          ? `Can be changed until ${format.wallTime(firstCutoff)}. Members keep their extras.`
+          ? `Open until ${format.wallTime(firstCutoff)}`
           : 'Past the cutoff. To change what goes in, record a shortage.'
       }
       actions={
-        open.length > 0 && (
-          <>
-            <AddProduct taken={products} onAdd={add} />
-            <Button variant="default" leftSection={<Copy />} onClick={copying.open}>
-              Copy another week
-            </Button>
-          </>
-        )
+        <>
+          {open.length > 0 && (
+            <>
+              <AddProduct taken={products} onAdd={add} />
+              <Button variant="default" leftSection={<Copy />} onClick={copying.open}>
+                Copy another week
+              </Button>
+            </>
+          )}
+          {products.length > 0 && <ExportMenu name={`Contents ${firstDate}`} sheet={toSheet} />}
+        </>
       }
     >
       {overtaken.map((delivery) => (

@@ -11,6 +11,11 @@ export interface Chargeable {
   lines: ChargeLine[];
 }
 
+const SUBSTITUTE_NAME = [
+  'substitute.name as substitute_name',
+  'substitute.unit as substitute_unit',
+] as const;
+
 // Spelt as in the partial indexes, or SQLite would not use them.
 const UNCHARGED = sql<SqlBool>`not is_charged`;
 
@@ -36,7 +41,7 @@ export async function priceBaskets({ tx }: Context, ids: string[]): Promise<Char
     .innerJoin('product', 'product.id', 'product_id')
     .leftJoin('product as substitute', 'substitute.id', 'substitute_id')
     .selectAll('basket_line')
-    .select(['product.name', 'substitute.name as substitute_name'])
+    .select(['product.name', 'product.unit', ...SUBSTITUTE_NAME])
     .where('basket_id', 'in', ids)
     .where('added_qty', '>', 0)
     .execute();
@@ -60,7 +65,7 @@ export async function priceOrders({ tx }: Context, ids: string[]): Promise<Charg
     .selectFrom('order_line')
     .leftJoin('product as substitute', 'substitute.id', 'substitute_id')
     .selectAll('order_line')
-    .select('substitute.name as substitute_name')
+    .select(SUBSTITUTE_NAME)
     .where('order_id', 'in', ids)
     .orderBy('position')
     .execute();

@@ -3,7 +3,7 @@ export const STATEMENT_STYLE = `
 * { box-sizing: border-box; margin: 0 }
 body { background: #fff; color: #22291f; font: 10pt/1.4 system-ui, sans-serif; font-variant-numeric: tabular-nums }
 article + article { break-before: page }
-@media screen { article { max-width: 52rem; margin: auto; padding: 2rem } }
+@media screen { article { max-width: 52rem; margin: auto; padding: 2rem; content-visibility: auto; contain-intrinsic-size: auto 40rem } }
 h1, h2 { font: 600 14pt/1.3 Georgia, serif }
 h1 { color: #23603a; font-size: 19pt }
 h3, caption { font-size: 10pt; font-weight: 600; text-align: left }
