@@ -42,7 +42,7 @@ test('staff close a month and record a payment, and the member reads and prints 
 
   const phone = await openPhone();
   await phone.addInitScript(() => {
-    window.print = () => Object.assign(window.top, { printed: document.body.innerText });
+    window.print = () => Object.assign(window.top, { printed: document.body.textContent });
   });
   await signInToApp(phone, ana);
   await phone.getByRole('tab', { name: 'Profile' }).click();
