@@ -63,7 +63,10 @@ test.describe('a new co-op', () => {
   });
 });
 
-test('only staff get in, and signing out closes the dashboard', async ({ page, coop }) => {
+test('only staff get in, typing is not lost by a click, and signing out closes the dashboard', async ({
+  page,
+  coop,
+}) => {
   const member = await coop.addMember();
   await page.goto('/admin/settings');
   await page.getByLabel('E-mail').fill(member.email);
@@ -74,6 +77,10 @@ test('only staff get in, and signing out closes the dashboard', async ({ page, c
 
   await signInToDashboard(page, coop.staff, '/admin/settings');
   await expect(page.getByLabel('Co-op name')).toHaveValue('Test Co-op');
+  await page.getByLabel('Co-op name').fill('Half-typed');
+  await page.getByRole('link', { name: 'Recipes' }).click();
+  await press(page, 'Stay');
+  await expect(page.getByLabel('Co-op name')).toHaveValue('Half-typed');
   await press(page, 'Sign out');
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Staff sign-in' })).toBeVisible();

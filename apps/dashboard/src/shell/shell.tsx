@@ -5,6 +5,7 @@ import { Menu } from 'lucide-react';
 import { Outlet, ScrollRestoration } from 'react-router';
 import { useCoop } from '../data/coop.tsx';
 import { ChecklistBanner } from '../features/first-run/checklist-banner.tsx';
+import { useLeaveGuard } from '../ui/form/leave-warning.ts';
 import { Navigation } from './navigation.tsx';
 import classes from './shell.module.css';
 
@@ -12,6 +13,7 @@ import classes from './shell.module.css';
 export function Shell() {
   const { name } = useCoop();
   const [menuOpen, menu] = useDisclosure();
+  useLeaveGuard();
   return (
     <ModalsProvider>
       <div className={classes.shell}>

@@ -41,6 +41,7 @@ body {
 }
 
 .mantine-Modal-content {
+  scroll-padding-block: 5.5rem;
   border: 1px solid var(--line);
 }
 

@@ -20,6 +20,8 @@ export function SearchInput({ label, onSearch }: Props) {
       radius="xl"
       w={260}
       maxLength={100}
+      // Inside a form, Enter would submit it.
+      onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
       onChange={(event) => report(event.currentTarget.value.trim())}
     />
   );

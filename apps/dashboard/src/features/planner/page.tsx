@@ -1,14 +1,13 @@
 import { addDays, lastDayOf, monthOf, weekOf } from '@food-basket/rules';
 import { Button, Card } from '@mantine/core';
 import { CalendarDays } from 'lucide-react';
-import { useEffect, useState } from 'react';
-import { Link, useBlocker } from 'react-router';
+import { useState } from 'react';
+import { Link } from 'react-router';
 import { useCoop } from '../../data/coop.tsx';
 import { useList } from '../../data/use-read.ts';
 import { useWrite } from '../../data/use-write.ts';
 import { count } from '../../data/words.ts';
-import { confirm } from '../../ui/confirm.tsx';
-import { useLeaveWarning } from '../../ui/form/form.tsx';
+import { useLeaveWarning } from '../../ui/form/leave-warning.ts';
 import { MonthStepper } from '../../ui/month-stepper.tsx';
 import { Page } from '../../ui/page.tsx';
 import { Empty, Loaded } from '../../ui/states.tsx';
@@ -26,7 +25,7 @@ export default function PlannerPage() {
   const list = useList('listDeliveries', { query: { from: `${month}-01`, to: lastDayOf(month) } });
   const drafts = useDrafts();
   const isDirty = drafts.unsaved.length > 0;
-  useGuardedLeaving(isDirty);
+  useLeaveWarning(() => isDirty);
   const write = useWrite('setContents', {
     done: ({ baskets, members_told }) =>
       `Contents saved for ${count(baskets, 'basket')}${members_told ? `. Told ${count(members_told, 'member')} of fewer extras` : ''}`,
@@ -94,17 +93,4 @@ function NoDeliveries() {
       </Empty>
     </Card>
   );
-}
-
-function useGuardedLeaving(isDirty: boolean) {
-  useLeaveWarning(() => isDirty);
-  const { state, proceed, reset } = useBlocker(isDirty);
-  useEffect(() => {
-    if (state !== 'blocked') return;
-    void confirm({
-      title: 'Leave without saving?',
-      action: 'Discard and leave',
-      danger: true,
-    }).then((leave) => (leave ? proceed() : reset()));
-  }, [state, proceed, reset]);
 }

@@ -1,8 +1,8 @@
 import { Button, Group, Modal, type ModalProps, Stack, Text } from '@mantine/core';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Problem } from '../states.tsx';
-import { useLeaveWarning } from './form.tsx';
 import classes from './form-dialog.module.css';
+import { useLeaveWarning } from './leave-warning.ts';
 import type { Submittable } from './use-endpoint-form.ts';
 
 interface Props {

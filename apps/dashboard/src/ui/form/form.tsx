@@ -1,7 +1,7 @@
 import { Button, Group, Stack } from '@mantine/core';
-import { useWindowEvent } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { Problem } from '../states.tsx';
+import { useLeaveWarning } from './leave-warning.ts';
 import type { Submittable } from './use-endpoint-form.ts';
 
 interface Props {
@@ -34,11 +34,4 @@ export function Form({ form, action, children }: Props & { action: string }) {
       </Group>
     </Fields>
   );
-}
-
-/** The browser asks before the tab closes or reloads with something unsaved. */
-export function useLeaveWarning(isDirty: () => boolean) {
-  useWindowEvent('beforeunload', (event) => {
-    if (isDirty()) event.preventDefault();
-  });
 }

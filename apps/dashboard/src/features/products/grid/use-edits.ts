@@ -8,7 +8,7 @@ import { useFormat } from '../../../data/coop.tsx';
 import { isRefusal, messageOf } from '../../../data/errors.ts';
 import { useWrite } from '../../../data/use-write.ts';
 import { confirm } from '../../../ui/confirm.tsx';
-import { useLeaveWarning } from '../../../ui/form/form.tsx';
+import { useUnloadWarning } from '../../../ui/form/leave-warning.ts';
 import { showDone, showFailure } from '../../../ui/toast.ts';
 import { describe } from '../describe.ts';
 import { type GridField, HEADERS } from './cell-text.ts';
@@ -38,7 +38,7 @@ export function useEdits(mutate: KeyedMutator<List<StaffProduct>>, categories: C
   const [unsaved, setUnsaved] = useState<Edit[]>([]);
   const queue = useRef<Promise<unknown>>(Promise.resolve());
   const undoable = useRef<Edit[]>([]);
-  useLeaveWarning(() => unsaved.length > 0);
+  useUnloadWarning(() => unsaved.length > 0);
 
   function show(fresh: StaffProduct) {
     const replace = (product: StaffProduct) => (product.id === fresh.id ? fresh : product);
