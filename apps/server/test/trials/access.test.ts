@@ -1,7 +1,8 @@
 import { beforeAll, expect, test } from 'vitest';
 import { contents } from '../kit/contents.ts';
 import { exampleOf } from './kit/examples.ts';
-import { routesWhere, send, sharedCoop } from './kit/routes.ts';
+import { routesWhere, sharedCoop } from './kit/routes.ts';
+import { send } from './kit/send.ts';
 
 const coop = sharedCoop();
 const stored = () => contents(coop.services.db.reader);

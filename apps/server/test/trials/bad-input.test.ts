@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import { bookFaults, contents } from '../kit/contents.ts';
 import { BROKEN_BODIES, BROKEN_PARAMS, damaged, placesIn, withChange } from './kit/bad-values.ts';
 import { exampleOf, sample } from './kit/examples.ts';
-import { routesWhere, send, sharedCoop } from './kit/routes.ts';
+import { routesWhere, sharedCoop } from './kit/routes.ts';
+import { send } from './kit/send.ts';
 
 const seed = Number(process.env.SEED ?? 1);
 const numRuns = Number(process.env.RUNS ?? 6);

@@ -6,7 +6,8 @@ import { allEndpoints } from '@food-basket/api/staff';
 import { expect, onTestFinished, test } from 'vitest';
 import { startCoop } from '../kit/index.ts';
 import { serveProcess } from '../kit/process.ts';
-import { routesWhere, send, sharedCoop } from './kit/routes.ts';
+import { routesWhere, sharedCoop } from './kit/routes.ts';
+import { send } from './kit/send.ts';
 
 const MB = 1024 * 1024;
 const BODY_LIMIT = MB / 2;

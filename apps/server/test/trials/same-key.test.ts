@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { contents } from '../kit/contents.ts';
 import { exampleOf } from './kit/examples.ts';
-import { routesWhere, send, sharedCoop } from './kit/routes.ts';
+import { routesWhere, sharedCoop } from './kit/routes.ts';
+import { send } from './kit/send.ts';
 
 const coop = sharedCoop();
 

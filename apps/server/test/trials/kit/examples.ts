@@ -1,7 +1,7 @@
 import { bytes } from '@food-basket/api';
 import { allEndpoints } from '@food-basket/api/staff';
 import { TOTP } from 'otpauth';
-import { PASSWORD } from '../../kit/index.ts';
+import { PASSWORD } from '../../kit/makers.ts';
 import { createProps, PHOTO, uniqueName } from './props.ts';
 
 /** Which record a path's parameter names, by the segment before it. */
