@@ -11,7 +11,13 @@ const stall: PageEntry[] = [
   linked('/recipes', 'Recipes', icons.Soup, () => import('./features/recipes/page.tsx')),
 ];
 
-const people: PageEntry[] = [];
+const people: PageEntry[] = [
+  linked('/people', 'People', icons.Users, () => import('./features/people/page.tsx')),
+  unlinked('/people/invite', () => import('./features/people/invite-page.tsx')),
+  unlinked('/people/:id', () => import('./features/people/person-page.tsx')),
+  linked('/notices', 'Notices', icons.Megaphone, () => import('./features/notices/page.tsx')),
+  linked('/mail', 'E-mail', icons.Mail, () => import('./features/mail/page.tsx')),
+];
 
 const money: PageEntry[] = [
   linked(
@@ -40,6 +46,7 @@ const setUp: PageEntry[] = [
   linked('/settings', 'Settings', icons.Settings, () => import('./features/settings/page.tsx')),
   unlinked('/getting-started', () => import('./features/first-run/checklist-page.tsx')),
   linked('/import', 'Import', icons.Upload, () => import('./features/spreadsheets/page.tsx')),
+  linked('/audit', 'Audit log', icons.ScrollText, () => import('./features/audit/page.tsx')),
   linked('/backups', 'Backups', icons.DatabaseBackup, () => import('./features/backups/page.tsx')),
   linked(
     '/your-sign-in',

@@ -60,9 +60,11 @@ export function RootLayout() {
             <Stack.Screen name="(trade)" />
           </Stack.Protected>
           <Stack.Protected guard={!!profile} redirectTo={home}>
+            <Stack.Screen name="account" />
             <Stack.Screen name="balance" />
             <Stack.Screen name="statement/[id]" />
           </Stack.Protected>
+          <Stack.Screen name="set-password" />
         </Stack>
         <ConfirmHost />
         <ToastHost />

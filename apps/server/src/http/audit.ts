@@ -4,12 +4,13 @@ import { newId } from '../db/ids.ts';
 import { type Fields, loggable } from '../features/audit/loggable.ts';
 import { readRecord } from '../features/audit/records.ts';
 
-const PERSON_FIELDS = ['member_id', 'client_id', 'recipient_id', 'person_id'];
+const PERSON_FIELD = /^(member|client|recipient|person|profile)_ids?$/;
 
 interface StaffCall {
   name: string;
   endpoint: Endpoint;
   params: Record<string, string>;
+  query: object | undefined;
   body: object | undefined;
 }
 
@@ -20,7 +21,7 @@ export function isAudited({ access, method, readOnly }: Endpoint): boolean {
 /** Every staff write passes through here, so its entry commits or rolls back with it. */
 export async function audited<T>(
   context: Context,
-  { name, endpoint, params, body }: StaffCall,
+  { name, endpoint, params, query, body }: StaffCall,
   work: (context: Context) => Promise<T>,
 ): Promise<T> {
   const { tx, actorId, now } = context;
@@ -31,12 +32,15 @@ export async function audited<T>(
   const record = (await readRecord(context, resource, id)) ?? {};
   const answer = await work(context);
 
-  const sent: Fields = { ...otherParams, ...(body instanceof Uint8Array ? {} : body) };
+  // Of a file, the log keeps what came of it.
+  const content = body instanceof Uint8Array ? (answer as Fields) : body;
+  const sent: Fields = { ...otherParams, ...query, ...content };
   const subject_id = id ?? text((answer as Fields | undefined)?.id);
   const isAboutPerson = resource === 'people';
-  const named = PERSON_FIELDS.map((field) => text(record[field] ?? sent[field])).find(Boolean);
+  const named = personIn({ ...sent, ...record });
+  const isGone = 'id' in record && !(await readRecord(context, resource, id));
   const replaced = Object.entries(record).filter(
-    ([field]) => endpoint.method === 'DELETE' || (endpoint.method === 'PATCH' && field in sent),
+    ([field]) => isGone || (endpoint.method === 'PATCH' && field in sent),
   );
   await tx
     .insertInto('audit_entry')
@@ -55,3 +59,11 @@ export async function audited<T>(
 }
 
 const text = (value: unknown) => (typeof value === 'string' ? value : null);
+
+/** The one person whom these fields name. */
+function personIn(fields: Fields) {
+  const ids = Object.entries(fields).flatMap(([field, value]) =>
+    PERSON_FIELD.test(field) && value ? value : [],
+  );
+  return new Set(ids).size === 1 ? text(ids[0]) : null;
+}

@@ -44,10 +44,12 @@ export function registerEndpoint(
       const actorId = caller?.user.id ?? null;
       const body = checkedBody(endpoint, request);
       const params = checkedParams(request);
+      const query = endpoint.query && checked(endpoint.query, { ...(request.query as object) });
+      const staffCall = { name, endpoint, params, query, body };
       let hasWritten = false;
       const call = {
         params,
-        query: endpoint.query && checked(endpoint.query, { ...(request.query as object) }),
+        query,
         body,
         caller,
         profile,
@@ -62,8 +64,7 @@ export function registerEndpoint(
         write(work, replay) {
           hasWritten = true;
           const key = idempotencyKey(request);
-          const logged = (context: Context) =>
-            audited(context, { name, endpoint, params, body }, work);
+          const logged = (context: Context) => audited(context, staffCall, work);
           const target = `${request.method} ${request.url}`;
           const once = (context: Context) =>
             key && actorId && (replay || !endpoint.secret)
@@ -81,11 +82,9 @@ export function registerEndpoint(
         const answer = await handler.direct(call);
         // Work that no transaction can hold, such as making a backup, is logged once it is done.
         if (!hasWritten && isAudited(endpoint)) {
-          await write(
-            services,
-            (context) => audited(context, { name, endpoint, params, body }, async () => answer),
-            { actorId },
-          );
+          await write(services, (context) => audited(context, staffCall, async () => answer), {
+            actorId,
+          });
         }
         return answer;
       }

@@ -1,4 +1,4 @@
-import type { Delivery } from '@food-basket/api/staff';
+import type { Delivery, StaffProduct } from '@food-basket/api/staff';
 import { Button, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Copy, ShoppingBasket } from 'lucide-react';
@@ -6,7 +6,7 @@ import { useFormat } from '../../data/coop.tsx';
 import { ExportMenu } from '../../ui/export-menu.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Empty, Problem } from '../../ui/states.tsx';
-import { AddProduct } from './add-product.tsx';
+import { ProductFinder } from '../products/product-finder.tsx';
 import { ContentsGrid } from './contents-grid.tsx';
 import { CopyDialog } from './copy-dialog.tsx';
 import { type Drafts, type Line, withLine } from './use-drafts.ts';
@@ -22,7 +22,8 @@ export function WeekEditor({ deliveries, drafts }: { deliveries: Delivery[]; dra
   const [firstDate = ''] = deliveries.map(({ date }) => date).sort();
   const [firstCutoff] = open.map((delivery) => delivery.cutoff_local).sort();
 
-  function add(line: Line) {
+  function add({ id, name, unit, picture, price_cents }: StaffProduct) {
+    const line: Line = { product_id: id, name, unit, picture, price_cents, default_qty: 1 };
     for (const delivery of open)
       drafts.setLines(delivery, withLine(drafts.linesOf(delivery), line));
   }
@@ -51,7 +52,7 @@ export function WeekEditor({ deliveries, drafts }: { deliveries: Delivery[]; dra
         <>
           {open.length > 0 && (
             <>
-              <AddProduct taken={products} onAdd={add} />
+              <ProductFinder taken={products} onAdd={add} />
               <Button variant="default" leftSection={<Copy />} onClick={copying.open}>
                 Copy another week
               </Button>

@@ -1,3 +1,4 @@
+import type { SignedIn } from '@food-basket/api';
 import { clientFor, useOffline } from '@/data/call';
 import { currentSession, endSession, startSession } from '@/data/session';
 import { defaultServer } from '@/device/server-address';
@@ -18,11 +19,16 @@ const revoke = (server: string, token: string) =>
 
 /** Gives false for an account with no role, which cannot use the app. */
 export async function signIn(server: string, email: string, password: string) {
-  const { token, user, profile } = await clientFor(server)('signIn', { body: { email, password } });
+  return enter(server, await clientFor(server)('signIn', { body: { email, password } }));
+}
+
+/** Takes up a session that the server has started, in place of whoever was signed in. */
+export function enter(server: string, { token, user, profile }: SignedIn) {
   if (!profile) {
     revoke(server, token);
     return false;
   }
+  signOut();
   storage.set('server', server);
   useOffline.setState(false, true);
   startSession({ server, token, user, profile });

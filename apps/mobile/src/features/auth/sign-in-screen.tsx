@@ -1,14 +1,14 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ComponentRef, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { describeError } from '@/data/errors';
 import { useAuth } from '@/data/session';
 import { canChooseServer } from '@/device/server-address';
-import { Button, IconButton } from '@/ui/button';
+import { ForgotSheet } from '@/features/passwords/forgot-sheet';
+import { Button } from '@/ui/button';
 import { Callout } from '@/ui/callout';
 import { Field } from '@/ui/field';
 import { lastServer, serverOrigin, signIn } from './auth';
+import { EmailField, PasswordField } from './fields';
 import { Stall } from './stall';
 import { useTexts } from './texts';
 
@@ -19,7 +19,7 @@ export function SignInScreen() {
   const [askAddress, setAskAddress] = useState(!address);
   const [email, setEmail] = useState(ending?.email ?? '');
   const [password, setPassword] = useState('');
-  const [revealed, setRevealed] = useState(false);
+  const [forgot, setForgot] = useState(false);
   const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState(ending && t(ending.reason));
@@ -53,39 +53,32 @@ export function SignInScreen() {
           autoCorrect={false}
         />
       )}
-      <Field
-        label={t('email')}
+      <EmailField
         error={tried && !email.trim() ? t('emailMissing') : null}
         value={email}
         onChangeText={setEmail}
-        inputMode="email"
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         onSubmitEditing={() => passwordInput.current?.focus()}
       />
-      <Field
+      <PasswordField
         ref={passwordInput}
         label={t('password')}
         error={tried && !password ? t('passwordMissing') : null}
         value={password}
         onChangeText={setPassword}
-        secureTextEntry={!revealed}
-        autoComplete="current-password"
-        autoCapitalize="none"
         enterKeyHint="go"
         onSubmitEditing={submit}
-        after={
-          <IconButton
-            icon={revealed ? EyeOff : Eye}
-            label={t(revealed ? 'hide' : 'reveal')}
-            onPress={() => setRevealed(!revealed)}
-          />
-        }
       />
       {problem && <Callout tone="bad" title={problem} />}
       <Button label={t('signIn')} busy={busy} onPress={submit} />
+      <Button
+        kind="plain"
+        label={t('forgot')}
+        onPress={() => (server ? setForgot(true) : setTried(true))}
+      />
+      {forgot && server && (
+        <ForgotSheet server={server} typed={email} onClose={() => setForgot(false)} />
+      )}
       {canChooseServer && !askAddress && (
         <Button kind="plain" label={t('changeServer')} onPress={() => setAskAddress(true)} />
       )}

@@ -1,6 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useAuth } from '@/data/session';
 import { useRead } from '@/data/use-read';
+import { AccountRow } from '@/features/account/account-row';
 import { signOut } from '@/features/auth/auth';
 import { BalanceRow } from '@/features/billing/balance-row';
 import { PermissionRow } from '@/features/notices/permission-row';
@@ -51,6 +52,7 @@ export function ProfileScreen() {
         <Card>
           <PermissionRow />
           <LanguageRow choice={profile.language} />
+          <AccountRow />
         </Card>
         <Button kind="danger" icon={LogOut} label={t('signOut')} onPress={signOut} />
       </Scroll>

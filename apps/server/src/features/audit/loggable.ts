@@ -2,7 +2,7 @@ export type Fields = Record<string, unknown>;
 
 const SECRET = /password|secret|token|hash/;
 /** Kept only in an entry about that one person, where deleting their account finds them. */
-const PERSONAL = /^(email|display_name|phone)$/;
+const PERSONAL = /^(email|display_name|phone|set\..*)$/;
 const MAX_TEXT = 200;
 const MAX_ITEMS = 20;
 

@@ -46,6 +46,7 @@ export async function forgetRoutines({ tx }: Context, id: string): Promise<void>
   for (const table of ['membership', 'repeat_extra', 'away_period', 'calendar_feed'] as const) {
     await tx.deleteFrom(table).where('member_id', '=', id).execute();
   }
+  await tx.deleteFrom('standing_order').where('client_id', '=', id).execute();
   await tx
     .deleteFrom('trade_order')
     .where('client_id', '=', id)

@@ -2,6 +2,7 @@ import type { Profile } from '@food-basket/api';
 import type { Language } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { listAllNotices } from '../notices/read-notices.ts';
+import { listStandingOrders } from '../standing-orders/read-standing.ts';
 import { getPerson } from './read-people.ts';
 
 /** Everything that is kept about one person, apart from the hashes of their password and links. */
@@ -23,7 +24,7 @@ export async function collectMyData(context: Context, profile: Profile, language
       .select(['created_at', 'expires_at'])
       .where('account_id', '=', id)
       .execute(),
-    ...(await (profile.role === 'member' ? memberData : clientData)(context, id)),
+    ...(await (profile.role === 'member' ? memberData(context, id) : clientData(context, profile))),
     notices: await listAllNotices(context, profile, language),
     mail: await tx
       .selectFrom('mail')
@@ -91,8 +92,8 @@ async function memberData({ tx }: Context, id: string) {
   };
 }
 
-async function clientData({ tx }: Context, id: string) {
-  const own = tx.selectFrom('trade_order').where('client_id', '=', id);
+async function clientData(context: Context, client: Profile) {
+  const own = context.tx.selectFrom('trade_order').where('client_id', '=', client.id);
   const orders = await own
     .leftJoin('pickup_point', 'pickup_point.id', 'pickup_point_id')
     .select([
@@ -111,5 +112,8 @@ async function clientData({ tx }: Context, id: string) {
     .select(['order_id as of', 'name', 'unit', 'qty', 'supplied_qty', 'unit_price_cents', 'note'])
     .orderBy('position')
     .execute();
-  return { orders: withLines(orders, lines) };
+  return {
+    orders: withLines(orders, lines),
+    standing_orders: await listStandingOrders(context, client),
+  };
 }

@@ -1,0 +1,98 @@
+import { defineCatalog } from '@/i18n/catalog';
+
+export const { useTexts } = defineCatalog('account', {
+  en: {
+    title: 'My account',
+    mailNotices: 'Notices by e-mail',
+    mailNoticesDetail: 'So they reach you while the app is closed',
+    changePassword: 'Change password',
+    changePasswordDetail: 'Signs you out on your other devices',
+    passwordChanged: 'Password changed',
+    download: 'Download my data',
+    downloadDetail: 'Everything the co-op keeps about you, in one file',
+    downloading: 'Collecting your data…',
+    downloadFailed: 'The file could not be saved',
+    delete: 'Delete account',
+    deleteQuestion: 'Delete your account?',
+    deleteGone: 'Your name, e-mail and other personal details are deleted. This cannot be undone.',
+    deleteBaskets:
+      'Your coming baskets are cancelled. One that is already being prepared is still charged.',
+    deleteOrders:
+      'Your standing orders end, and orders for later days are cancelled unless they are already packed.',
+    deleteKept: 'The co-op keeps issued statements and totals, and anything you owe is still due.',
+    deleteForGood: 'Delete for good',
+    deleted: 'Your account has been deleted',
+  },
+  es: {
+    title: 'Mi cuenta',
+    mailNotices: 'Avisos por correo',
+    mailNoticesDetail: 'Para que te lleguen con la app cerrada',
+    changePassword: 'Cambiar contraseña',
+    changePasswordDetail: 'Cierra la sesión en tus otros dispositivos',
+    passwordChanged: 'Contraseña cambiada',
+    download: 'Descargar mis datos',
+    downloadDetail: 'Todo lo que la cooperativa guarda sobre ti, en un archivo',
+    downloading: 'Reuniendo tus datos…',
+    downloadFailed: 'No se ha podido guardar el archivo',
+    delete: 'Eliminar cuenta',
+    deleteQuestion: '¿Eliminar tu cuenta?',
+    deleteGone:
+      'Se eliminan tu nombre, tu correo y tus demás datos personales. No se puede deshacer.',
+    deleteBaskets:
+      'Se cancelan tus próximas cestas. La que ya esté en preparación se cobra igualmente.',
+    deleteOrders:
+      'Terminan tus pedidos fijos y se anulan los de los próximos días, salvo los que ya estén preparados.',
+    deleteKept:
+      'La cooperativa conserva los extractos emitidos y los totales, y lo que debas sigue pendiente.',
+    deleteForGood: 'Eliminar para siempre',
+    deleted: 'Tu cuenta se ha eliminado',
+  },
+  fr: {
+    title: 'Mon compte',
+    mailNotices: 'Annonces par e-mail',
+    mailNoticesDetail: 'Pour les recevoir quand l’application est fermée',
+    changePassword: 'Changer le mot de passe',
+    changePasswordDetail: 'Vous déconnecte de vos autres appareils',
+    passwordChanged: 'Mot de passe modifié',
+    download: 'Télécharger mes données',
+    downloadDetail: 'Tout ce que la coopérative conserve sur vous, en un fichier',
+    downloading: 'Préparation de vos données…',
+    downloadFailed: 'Le fichier n’a pas pu être enregistré',
+    delete: 'Supprimer le compte',
+    deleteQuestion: 'Supprimer votre compte ?',
+    deleteGone:
+      'Votre nom, votre e-mail et vos autres données personnelles sont supprimés. C’est irréversible.',
+    deleteBaskets:
+      'Vos prochains paniers sont annulés. Un panier déjà en préparation reste facturé.',
+    deleteOrders:
+      'Vos commandes récurrentes prennent fin, et celles des jours suivants sont annulées, sauf si elles sont déjà préparées.',
+    deleteKept:
+      'La coopérative conserve les relevés émis et les totaux, et tout montant impayé reste dû.',
+    deleteForGood: 'Supprimer définitivement',
+    deleted: 'Votre compte a été supprimé',
+  },
+  de: {
+    title: 'Mein Konto',
+    mailNotices: 'Mitteilungen per E-Mail',
+    mailNoticesDetail: 'So erreichen sie dich auch bei geschlossener App',
+    changePassword: 'Passwort ändern',
+    changePasswordDetail: 'Meldet dich auf deinen anderen Geräten ab',
+    passwordChanged: 'Passwort geändert',
+    download: 'Meine Daten herunterladen',
+    downloadDetail: 'Alles, was die Kooperative über dich speichert, in einer Datei',
+    downloading: 'Deine Daten werden gesammelt …',
+    downloadFailed: 'Die Datei konnte nicht gespeichert werden',
+    delete: 'Konto löschen',
+    deleteQuestion: 'Dein Konto löschen?',
+    deleteGone:
+      'Dein Name, deine E-Mail-Adresse und deine übrigen persönlichen Daten werden gelöscht. Das lässt sich nicht rückgängig machen.',
+    deleteBaskets:
+      'Deine kommenden Körbe werden abbestellt. Ein Korb, der schon gepackt wird, wird noch berechnet.',
+    deleteOrders:
+      'Deine Daueraufträge enden. Bestellungen für spätere Tage werden storniert, wenn sie noch nicht gepackt sind.',
+    deleteKept:
+      'Die Kooperative behält ausgestellte Abrechnungen und Summen, und offene Beträge bleiben fällig.',
+    deleteForGood: 'Endgültig löschen',
+    deleted: 'Dein Konto wurde gelöscht',
+  },
+});
