@@ -37,15 +37,16 @@ test('markup stays text on every page of the dashboard, in print and in an expor
   expect(csv).not.toMatch(/(^|,)"?=1\+1/m);
 });
 
-for (const [who, screens] of [
-  ['member', ['baskets', 'notices', 'profile']],
-  ['chef', ['pos', 'orders', 'notifications', 'profile']],
+for (const [who, list, screens] of [
+  ['member', 'listBaskets', ['baskets', 'baskets/:id', 'notices', 'profile']],
+  ['chef', 'listOrders', ['pos', 'orders/:id', 'notifications', 'profile']],
 ]) {
-  test(`markup stays text in the ${who}’s app`, async ({ openPhone }) => {
+  test(`markup stays text in the ${who}’s app`, async ({ openPhone, coop }) => {
+    const { items } = await (await coop.actAs(demoPerson(who).email)).call(list);
     const phone = await openPhone();
     await signInToApp(phone, demoPerson(who));
     for (const screen of screens) {
-      await phone.goto(`/app/${screen}`);
+      await phone.goto(`/app/${screen.replace(':id', items.at(-1).id)}`);
       await expect(phone.getByText(AS_TEXT).first(), screen).toBeVisible();
       expect(await injected(phone), screen).toBe(0);
     }

@@ -126,6 +126,14 @@ export const staffPeopleEndpoints = defineEndpoints({
     body: nothing,
     answer: person,
   },
+  signOutPerson: {
+    method: 'POST',
+    path: '/staff/people/:id/sign-out',
+    access: 'staff',
+    summary: 'End someone’s sessions, as for a lost phone; their password keeps working',
+    body: nothing,
+    answer: person,
+  },
   reactivatePerson: {
     method: 'POST',
     path: '/staff/people/:id/reactivate',

@@ -9,6 +9,7 @@ interface Cost {
 }
 
 const COST: Cost = { memory: 19_456, passes: 2, parallelism: 1 };
+const OUR_OWN_WORDS = /^[\W\d]*(food\W?(basket|co-?op)|baskets?|co-?op(erative)?)[\W\d]*$/i;
 const STORED = /^\$argon2id\$v=19\$m=(\d+),t=(\d+),p=(\d+)\$([^$]+)\$([^$]+)$/;
 
 function derive(password: string, nonce: Buffer, cost: Cost): Promise<Buffer> {
@@ -29,7 +30,10 @@ const encode = (bytes: Buffer) => bytes.toString('base64').replace(/=+$/, '');
  */
 export async function hashPassword(password: string, field = 'password'): Promise<string> {
   const { dictionary } = await import('@zxcvbn-ts/language-common');
-  if (dictionary['passwords-common'].includes(password.toLowerCase())) {
+  if (
+    dictionary['passwords-common'].includes(password.toLowerCase()) ||
+    OUR_OWN_WORDS.test(password)
+  ) {
     throw wrongField(field, 'This password is too common. A few unrelated words make a good one.');
   }
   const salt = randomBytes(16);

@@ -1,6 +1,7 @@
 import { wholeList } from '../../db/paging.ts';
 import type { Routes } from '../../http/handler.ts';
 import { hashPassword } from '../accounts/passwords.ts';
+import { endOtherSessions } from '../accounts/sessions.ts';
 import { createPerson } from './create-person.ts';
 import { deactivatePeople, previewLeaving, reactivatePeople } from './deactivate.ts';
 import { deletePerson } from './delete-person.ts';
@@ -44,6 +45,12 @@ export const peopleRoutes = {
     await getLivingPerson(context, id);
     await deactivatePeople(context, [id]);
     return getPerson(context, id);
+  },
+
+  async signOutPerson(context, { params: { id }, caller }) {
+    const person = await getLivingPerson(context, id);
+    await endOtherSessions(context, id, caller.tokenHash);
+    return person;
   },
 
   async reactivatePerson(context, { params: { id } }) {

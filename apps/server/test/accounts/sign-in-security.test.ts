@@ -93,9 +93,22 @@ test('staff see their sessions and can end the others', async ({ coop }) => {
   expect(await refusal(coop.staff.call('getSession'))).toMatchObject({ status: 401 });
 });
 
-test('a common password is refused', async ({ coop }) => {
-  const body = { current_password: PASSWORD, password: 'Password123' };
-  expect(await refusal(coop.staff.call('changePassword', { body }))).toMatchObject({
-    fields: { password: expect.stringContaining('too common') },
-  });
+test('staff can sign a member out everywhere, who can then sign in again', async ({ coop }) => {
+  const [member, other] = [await coop.addMember(), await coop.addMember()];
+  await coop.staff.call('signOutPerson', { params: { id: member.id } });
+  expect(await refusal(member.call('getSession'))).toMatchObject({ status: 401 });
+  expect(await other.call('getSession')).toHaveProperty('user');
+  expect(
+    await coop.anyone('signIn', { body: { email: member.email, password: PASSWORD } }),
+  ).toHaveProperty('token');
 });
+
+test.for(['Password123', 'Food-Basket2027!'])(
+  '%s is refused as too common',
+  async (password, { coop }) => {
+    const body = { current_password: PASSWORD, password };
+    expect(await refusal(coop.staff.call('changePassword', { body }))).toMatchObject({
+      fields: { password: expect.stringContaining('too common') },
+    });
+  },
+);
