@@ -122,6 +122,15 @@ test('a refused save reverts only what sold out, a new price is asked about, and
   await button(page, 'Remove Apples').click();
   await button(page, 'Back').click();
   await button(page, 'Discard changes').click();
+
+  await coop.setStock(eggs, 5);
+  await openBasket(page, '10-01');
+  await expect(itemRow(page, 'Eggs')).not.toContainText('Out of stock');
+  await button(page, 'Add Eggs').click();
+  await coop.changeProduct(eggs, { active: false });
+  await button(page, 'Refresh').click();
+  await expect(itemRow(page, 'Eggs')).toHaveCount(0);
+  await button(page, 'Back').click();
   await expect(basketCard(page, '10-01')).toContainText('+ €4.00 extras');
   await expect(basketCard(page, '10-01')).not.toContainText('Unsaved');
 });

@@ -52,25 +52,6 @@ export function List<Item>({ onRefresh, topWhen, ref, ...rest }: ListProps<Item>
   );
 }
 
-/**
- * Rows whose order is their meaning. `List` is quicker with thousands, but it reuses its rows, which
- * shuffles them for a keyboard and a browser's screen reader.
- */
-export function OrderedList<Item>({
-  onRefresh,
-  ...rest
-}: Omit<FlatListProps<Item>, 'onRefresh'> & Refreshable) {
-  return (
-    <FlatList
-      contentContainerStyle={padding}
-      ItemSeparatorComponent={Gap}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={useRefreshControl({ onRefresh })}
-      {...rest}
-    />
-  );
-}
-
 /** A screen's cards, when there are few. */
 export function Scroll({ onRefresh, children }: Refreshable & { children: ReactNode }) {
   return (

@@ -1,6 +1,6 @@
 import type { BasketDetail } from '@food-basket/api';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 import { useWindowDimensions, View } from 'react-native';
 import { describeError } from '@/data/errors';
@@ -19,7 +19,7 @@ import { space } from '@/ui/theme';
 import { type AddOnRow, isItem } from './add-on-rows';
 import type { BasketItem } from './basket-items';
 import { BasketSummary } from './basket-summary';
-import { dropEdits, type Edit, setEdit, useEdits } from './edits';
+import { dropEdits, type Edit, isChange, setEdit, useEdits } from './edits';
 import { ItemRow } from './item-row';
 import { useTexts } from './texts';
 import { useAddOns } from './use-add-ons';
@@ -53,6 +53,13 @@ export function BasketContents({
   const defaults = useMemo(() => shown.filter((item) => item.default_qty > 0), [shown]);
   // The results appear under the search field, where the keyboard would cover them.
   const addOns = useAddOns(shown, categories, edits, () => showAddOns(false));
+
+  // An edit is void once its product has gone off sale, or another phone has saved the same.
+  useEffect(() => {
+    const isVoid = (id: string, edit: Edit) =>
+      !items.some((item) => item.product_id === id && isChange(item, edit));
+    if (canEdit) dropEdits(basket.id, isVoid);
+  }, [basket.id, items, canEdit]);
 
   const refreshStock = products.refresh;
   const edit = useCallback(

@@ -7,7 +7,7 @@ import { useRead } from '@/data/use-read';
 import { useTexts as useTabTexts } from '@/navigation/texts';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
-import { OrderedList } from '@/ui/list';
+import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { Heading } from '@/ui/text';
@@ -28,7 +28,7 @@ export function BasketsScreen() {
     <Screen title={useTabTexts()('baskets')} read={baskets} actions={!stacked && away}>
       <Loaded read={baskets}>
         {({ items }) => (
-          <OrderedList
+          <List
             data={items}
             onRefresh={refreshAll}
             keyExtractor={({ id }) => id}

@@ -10,7 +10,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
-import { OrderedList } from '@/ui/list';
+import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { Empty, Loaded } from '@/ui/states';
@@ -40,7 +40,7 @@ export function NoticesScreen() {
     <Screen title={title} read={{ path: notices.path, refresh: pollNotices }}>
       <Loaded read={notices}>
         {({ items }) => (
-          <OrderedList
+          <List
             data={items}
             onRefresh={pollNotices}
             onEndReached={notices.loadMore}

@@ -2,7 +2,7 @@ import { rankForBasket } from '@food-basket/recipes';
 import { useLocalSearchParams } from 'expo-router';
 import { useFormats } from '@/data/use-formats';
 import { useRead } from '@/data/use-read';
-import { OrderedList } from '@/ui/list';
+import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { RecipeCard } from './recipe-card';
@@ -27,7 +27,7 @@ export function CookScreen() {
         {({ lines }) => (
           <Loaded read={recipes}>
             {(source) => (
-              <OrderedList
+              <List
                 data={rankForBasket(source.search(''), lines)}
                 onRefresh={basket.refresh}
                 keyExtractor={({ recipe }) => recipe.id}

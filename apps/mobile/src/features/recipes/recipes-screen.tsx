@@ -8,7 +8,7 @@ import { useTexts as useTabTexts } from '@/navigation/texts';
 import { Card } from '@/ui/card';
 import { SearchField } from '@/ui/field';
 import { Column } from '@/ui/layout';
-import { OrderedList } from '@/ui/list';
+import { List } from '@/ui/list';
 import { MenuRow } from '@/ui/menu-row';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
@@ -42,9 +42,8 @@ export function RecipesScreen() {
       </Column>
       <Loaded read={read}>
         {(source) => (
-          <OrderedList
-            // A new search starts at the top.
-            key={query}
+          <List
+            topWhen={query}
             data={showsRecent ? viewed.filter(({ id }) => source.get(id)) : source.search(query)}
             onRefresh={read.refresh}
             keyExtractor={({ id }) => id}

@@ -13,11 +13,12 @@ export const remindersWanted = storedState('reminders', true);
 export function useReminders() {
   const t = useTexts();
   const { day, dayAndTime } = useFormats();
-  const isAllowed = usePermission() === 'granted';
-  const isOn = remindersWanted.useValue() && isAllowed;
+  const permission = usePermission();
+  const isOn = remindersWanted.useValue() && permission === 'granted';
   const reminders = useRead('listReminders', isOn ? {} : null).data?.items;
 
   useEffect(() => {
+    if (!permission) return;
     const bodyOf = (reminder: Reminder) =>
       reminder.kind === 'cutoff'
         ? t('cutoffBody', {
@@ -37,5 +38,5 @@ export function useReminders() {
           at: new Date(reminder.at),
         })),
     );
-  }, [reminders, t, day, dayAndTime]);
+  }, [permission, reminders, t, day, dayAndTime]);
 }
