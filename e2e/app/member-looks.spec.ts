@@ -2,9 +2,11 @@ import {
   demoPerson,
   expect,
   expectAccessible,
+  expectNothingCutOff,
   screenshot,
   signInToApp,
   test,
+  useLargeText,
 } from '../kit/index.ts';
 
 test.use({ coopOptions: { demo: 'small' } });
@@ -92,20 +94,9 @@ test('with double-size text on a small phone in the dark, nothing of a member’
   openPhone,
 }) => {
   const page = await openPhone({ viewport: { width: 320, height: 640 }, colorScheme: 'dark' });
-  const browser = await page.context().newCDPSession(page);
-  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await useLargeText(page);
   await tour(page, async (name) => {
-    const cutOff = await page.evaluate(() =>
-      [...document.querySelectorAll('[dir=auto]')]
-        .filter((text) => text.checkVisibility() && !text.closest('[role=radiogroup]'))
-        .filter(
-          (text) =>
-            text.getBoundingClientRect().right > innerWidth + 1 ||
-            text.scrollWidth > text.clientWidth + 1,
-        )
-        .map((text) => text.textContent),
-    );
-    expect.soft(cutOff, name).toEqual([]);
+    await expectNothingCutOff(page, name);
     if (name === 'baskets' || name === 'basket') await expectAccessible(page);
     await screenshot(page, `large-member-${name}`);
   });

@@ -40,3 +40,25 @@ export async function screenshot(page: Page, name: string) {
     await page.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) });
   }
 }
+
+/** A 320 dp screen with text at 200%. Call it before the app is opened. */
+export async function useLargeText(page: Page) {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+}
+
+/** Fails on app text that runs off the screen or out of its box. Chips scroll sideways on purpose. */
+export async function expectNothingCutOff(page: Page, screen: string) {
+  const cutOff = await page.evaluate(() =>
+    [...document.querySelectorAll('[dir=auto]:not(input)')]
+      .filter((text) => text.checkVisibility() && !text.closest('[role=radiogroup]'))
+      .filter(
+        (text) =>
+          text.getBoundingClientRect().right > innerWidth + 1 ||
+          text.scrollWidth > text.clientWidth + 1,
+      )
+      .map((text) => text.textContent),
+  );
+  expect.soft(cutOff, screen).toEqual([]);
+}

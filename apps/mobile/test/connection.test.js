@@ -1,4 +1,5 @@
 import {
+  beforeRequest,
   holdAnswer,
   launch,
   loseAnswer,
@@ -108,8 +109,7 @@ test('kept lists show before any answer', async () => {
 
 test('an expired session says so, and the selection is there after signing in again', async () => {
   const { coop, chef, orders } = await atSummary();
-  await see('Market Hall');
-  await coop.setClock('2028-01-10T10:00');
+  beforeRequest(PLACE, () => coop.setClock('2028-01-10T10:00'));
   await press('Place order');
   await see(/Your session has expired/);
 

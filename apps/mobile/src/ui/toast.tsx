@@ -31,18 +31,17 @@ export function ToastHost() {
   const colors = useColors();
   return (
     <Toaster
+      invert
       position="bottom-center"
       offset={ABOVE_THE_BARS}
       // Unlike its own, these also run in a browser.
       animation={{ enter: FadeInDown, exit: FadeOut }}
       toastOptions={{
         style: {
-          backgroundColor: colors.surface,
-          borderColor: colors.line,
-          borderWidth: 1,
+          backgroundColor: colors.ink,
           borderRadius: radius.control,
         },
-        titleStyle: { ...typeScale.detail, color: colors.ink },
+        titleStyle: { ...typeScale.detail, color: colors.ground },
         actionButtonStyle: {
           minHeight: touchTarget,
           justifyContent: 'center',

@@ -11,6 +11,10 @@ let isOpen = false;
 function ask(method, ...args) {
   if (!child) {
     child = fork(join(__dirname, 'coop-process.mjs'), { execArgv: [] });
+    child.on('exit', () => {
+      child = undefined;
+      for (const settle of waiting.values()) settle({ error: 'The server’s process has ended' });
+    });
     child.on('message', ({ id, ...answer }) => waiting.get(id)(answer));
   }
   return new Promise((resolve, reject) => {

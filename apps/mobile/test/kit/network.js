@@ -55,4 +55,8 @@ export function holdAnswer(line) {
   return resolve;
 }
 
+/** Changes the world at the moment of the next such request, so that no read meets it first. */
+export const beforeRequest = (line, change) =>
+  phone.faults.push({ line, handle: (send) => change().then(send) });
+
 export const requestsTo = (line) => phone.requests.filter((request) => request.line === line);
