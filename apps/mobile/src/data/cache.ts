@@ -59,8 +59,10 @@ export async function fetchAndKeep(name: ReadName, request?: AnyRequest) {
   const path = readPath(name, request);
   try {
     const answer = await callByName(name, request);
+    // An unchanged answer stays the same object, so that nothing is drawn again.
+    const known = memory.get(cacheKey(path) ?? '')?.data;
     keep(path, answer);
-    return answer;
+    return JSON.stringify(known) === JSON.stringify(answer) ? known : answer;
   } catch (error) {
     if (isRefusal(error, 'not_found')) accountStorage.remove(path);
     throw error;

@@ -23,6 +23,10 @@ export const useAuth = create<{ session: Session | null; ending?: Ending }>(() =
   session: restore(),
 }));
 
+storage.onChangeElsewhere((key) => {
+  if (key === 'session') useAuth.setState({ session: restore() });
+});
+
 export const currentSession = () => useAuth.getState().session;
 
 /** Null for a moment while a signed-in screen is on its way out. */

@@ -24,6 +24,9 @@ export function storedState<Value>(name: string, initial: Value) {
   const load = () => ({ value: accountStorage.get<Value>(name) ?? initial });
   const useStore = create(load);
   onAuthStateChange(() => useStore.setState(load()));
+  storage.onChangeElsewhere((key) => {
+    if (key?.endsWith(`|${name}`)) useStore.setState(load());
+  });
   return {
     get: () => useStore.getState().value,
     set(value: Value) {

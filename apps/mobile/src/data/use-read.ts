@@ -19,6 +19,8 @@ const options = {
   revalidateOnFocus: false,
   revalidateOnReconnect: false,
   shouldRetryOnError: false,
+  // swr's own comparison takes too long over a large catalog.
+  compare: Object.is,
   // Opening a screen always asks again; only requests still under way are shared.
   dedupingInterval: 0,
 };

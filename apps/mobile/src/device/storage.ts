@@ -6,4 +6,6 @@ export const storage = {
   set: (key: string, value: string) => Storage.setItemSync(key, value),
   remove: (key: string) => void Storage.removeItemSync(key),
   keys: () => Storage.getAllKeysSync(),
+  /** Calls back when another tab changes a key. A phone runs the app only once. */
+  onChangeElsewhere: (_listener: (key: string | null) => void) => {},
 };

@@ -4,4 +4,6 @@ export const storage = {
   set: (key: string, value: string) => localStorage.setItem(key, value),
   remove: (key: string) => localStorage.removeItem(key),
   keys: () => Object.keys(localStorage),
+  onChangeElsewhere: (listener: (key: string | null) => void) =>
+    addEventListener('storage', ({ key }) => listener(key)),
 };

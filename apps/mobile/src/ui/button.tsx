@@ -36,7 +36,7 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled, busy,
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => [
         styles.button,
         { backgroundColor, flexGrow: grow ? 1 : 0 },
@@ -65,7 +65,7 @@ export function IconButton({ label, onPress, kind = 'plain', icon, disabled }: I
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => [
         styles.round,
         { backgroundColor },

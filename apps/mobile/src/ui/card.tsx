@@ -17,7 +17,7 @@ export function Card({ ground = 'surface', border = 'line', onPress, style, ...r
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => [look, style, pressed && pressedLook]}
       {...rest}
     />

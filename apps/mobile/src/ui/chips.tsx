@@ -20,7 +20,7 @@ export function Chip({ label, selected, onPress, icon, role = 'radio' }: Props) 
     <Pressable
       role={role}
       aria-checked={selected}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => [
         {
           minHeight: touchTarget,

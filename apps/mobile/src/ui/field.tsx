@@ -7,7 +7,7 @@ import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { useTexts } from './texts';
-import { radius, space, touchTarget, typeScale, useColors } from './theme';
+import { radius, space, touchTarget, typeScale, useColors, useStacked } from './theme';
 
 type InputProps = ComponentProps<typeof TextInput> & {
   label: string;
@@ -81,7 +81,7 @@ export function SearchField(props: SearchProps) {
     <Input
       {...props}
       role="searchbox"
-      placeholder={props.label}
+      placeholder={useStacked() ? t('search') : props.label}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -28,7 +28,7 @@ export function MenuRow({ icon, label, detail, onPress }: Props) {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => pressed && pressedLook}
     >
       {content}

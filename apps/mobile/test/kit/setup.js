@@ -4,7 +4,7 @@ import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { listen as mockListen, phone as mockPhone, resetPhone } from './phone';
 
-configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 20_000) });
+configure({ asyncUtilTimeout: 20_000 });
 beforeEach(resetPhone);
 
 AppState.currentState = 'active';
