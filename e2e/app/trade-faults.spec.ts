@@ -63,3 +63,22 @@ test('a stopped server, a timeout, an expired session and a lost answer never co
     expect(await coop.stockOf(leeks)).toBe(7);
   });
 });
+
+test('two tabs share one selection, and signing out of one signs out of both', async ({
+  coop,
+  page,
+  context,
+}) => {
+  const { chef, press, openTab } = await setUpKitchen(coop, page);
+  await signInToApp(page, chef);
+  const second = await context.newPage();
+  await second.goto('/app/');
+  await expect(second.getByTestId('quantity-Leeks')).toHaveText('0');
+
+  await press('Add Leeks');
+  await expect(second.getByTestId('quantity-Leeks')).toHaveText('1');
+  await openTab('Profile');
+  await press('Sign out');
+  await expect(second.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  expect(await second.evaluate(() => JSON.stringify(localStorage))).not.toContain(chef.id);
+});
