@@ -10,6 +10,8 @@ const fresh = () => ({
   /** Notifications that were raised, and those that wait for their time. */
   shown: [],
   scheduled: [],
+  /** The pages that went to the print sheet. */
+  printed: [],
   online: true,
   /** Every request of the app's, as `POST /orders/place`, with its headers. */
   requests: [],

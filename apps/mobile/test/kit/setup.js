@@ -38,6 +38,10 @@ jest.mock('expo-localization', () => ({
   getLocales: () => mockPhone.locales.map((languageTag) => ({ languageTag })),
 }));
 
+jest.mock('expo-print', () => ({
+  printAsync: async ({ html }) => mockPhone.printed.push(html),
+}));
+
 jest.mock('expo-network', () => ({
   addNetworkStateListener: (listener) => mockListen('network', listener),
 }));

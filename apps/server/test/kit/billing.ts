@@ -26,3 +26,10 @@ export async function order(chef, pickup_date, lines) {
 }
 
 export const voidOrder = (coop, id) => coop.staff.call('voidOrder', { params: { id }, body: {} });
+
+/** Leaves one basket or order without some units of a product. */
+export function fallShort(coop, date, product, id, missing_qty, more = {}) {
+  return coop.staff.call('setShortage', {
+    body: { date, product_id: product.id, cuts: [{ id, missing_qty }], ...more },
+  });
+}

@@ -54,6 +54,12 @@ test('extras that would pass 10 go back to stock, and only that member is told',
     [eggs, 1],
   ]);
   await addExtras(ben, '2026-10-01', [[apples, 5]]);
+  const deliveries = [
+    { plan_id: plan.id, date: '2026-10-01', lines: [{ product_id: apples.id, default_qty: 5 }] },
+  ];
+  expect(await coop.staff.call('previewContents', { body: { deliveries } })).toEqual({
+    members: 1,
+  });
   expect(
     await setContents(coop, plan, '2026-10-01', [
       [apples, 5],

@@ -1,6 +1,6 @@
 import { basketDetail } from '../app/baskets.ts';
 import { defineEndpoints } from '../endpoint.ts';
-import { priceCents, productLines, quantity } from '../fields.ts';
+import { priceCents, productLines, quantity, taxRate } from '../fields.ts';
 import { date, type Infer, id, instant, object, optional, wallTime } from '../schema.ts';
 
 const newBasket = object(
@@ -10,6 +10,7 @@ const newBasket = object(
     edit_cutoff: optional(instant),
     edit_cutoff_local: optional(wallTime),
     price_cents: priceCents,
+    tax_rate: optional(taxRate),
     lines: productLines(object({ product_id: id, default_qty: quantity })),
   },
   (schema) =>

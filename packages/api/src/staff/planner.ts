@@ -29,6 +29,8 @@ const contents = object({
 });
 export type Contents = Infer<typeof contents>;
 
+const changedDeliveries = object({ deliveries: array(contents, (list) => list.min(1).max(100)) });
+
 const delivery = object({
   plan_id: id,
   plan_name: anyText,
@@ -64,13 +66,22 @@ export const plannerEndpoints = defineEndpoints({
     query: object({ ...pageQuery, from: date, to: date }),
     answer: listOf(delivery),
   },
+  previewContents: {
+    method: 'POST',
+    path: '/staff/deliveries/contents/preview',
+    access: 'staff',
+    summary: 'How many members would lose extras to these contents, because a line would pass 10',
+    body: changedDeliveries,
+    answer: object({ members: anyInteger }),
+    readOnly: true,
+  },
   setContents: {
     method: 'POST',
     path: '/staff/deliveries/contents',
     access: 'staff',
     summary:
       'Set the default contents of deliveries before their cutoff; members keep their extras',
-    body: object({ deliveries: array(contents, (list) => list.min(1).max(100)) }),
+    body: changedDeliveries,
     answer: object({
       baskets: anyInteger,
       /** Members who lost extras, because a line would have passed 10. */

@@ -26,13 +26,23 @@ export default function PlannerPage() {
   const drafts = useDrafts();
   const isDirty = drafts.unsaved.length > 0;
   useLeaveWarning(() => isDirty);
+  const preview = useWrite('previewContents', { refresh: false });
   const write = useWrite('setContents', {
-    done: ({ baskets, members_told }) =>
-      `Contents saved for ${count(baskets, 'basket')}${members_told ? `. Told ${count(members_told, 'member')} of fewer extras` : ''}`,
+    done: ({ baskets }) => `Contents saved for ${count(baskets, 'basket')}`,
   });
 
   async function save() {
-    if (!(await write.run({ body: { deliveries: drafts.unsaved } }))) return;
+    const request = { body: { deliveries: drafts.unsaved } };
+    const losing = await preview.run(request);
+    if (!losing) return;
+    const question = {
+      title: 'Take back some extras?',
+      body: 'A basket holds at most 10 of a product. The extras beyond that go back to stock, and those members are told.',
+      people: losing.members,
+      action: 'Save contents',
+    };
+    if (losing.members > 0 && !(await confirm(question))) return;
+    if (!(await write.run(request))) return;
     await list.mutate();
     drafts.clear();
   }
@@ -50,7 +60,7 @@ export default function PlannerPage() {
               Discard
             </Button>
           )}
-          <Button disabled={!isDirty} loading={write.pending} onClick={save}>
+          <Button disabled={!isDirty} loading={preview.pending || write.pending} onClick={save}>
             Save contents
           </Button>
         </>

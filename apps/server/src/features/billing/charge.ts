@@ -1,65 +1,35 @@
-import { type ChargeLine, correction, isOpen, linesTotal } from '@food-basket/rules';
+import { type ChargeLine, correction, linesTotal } from '@food-basket/rules';
 import { type Context, read, write } from '../../context.ts';
-import { insertAll } from '../../db/bulk.ts';
+import { chunks, insertAll } from '../../db/bulk.ts';
 import { newId } from '../../db/ids.ts';
 import type { Services } from '../../services.ts';
-import { settleMembers } from '../baskets/settle.ts';
-import {
-  type Chargeable,
-  dueBaskets,
-  dueOrders,
-  priceBaskets,
-  priceOrders,
-} from './chargeables.ts';
+import { type Chargeable, findDue, priceBaskets, priceOrders } from './chargeables.ts';
 
-const BATCH = 500;
+const BATCH = 250;
 
-/** Charges every basket and order whose day is over: one person's, or everyone's. */
-export async function charge(context: Context, personId?: string): Promise<void> {
-  while (await chargeBatch(context, personId));
+/** Charges every basket and order whose day is over. */
+export async function charge(context: Context): Promise<void> {
+  for (const batch of await dueBatches(context)) await batch(context);
 }
 
 /** The same in short transactions, for the hourly job and before a read. It writes only if something is due. */
 export async function chargeDue(services: Services, personId?: string): Promise<void> {
-  const isDue = async (context: Context) =>
-    (await dueBaskets(context, personId).select('id').limit(1).executeTakeFirst()) ??
-    (await dueOrders(context, personId).select('id').limit(1).executeTakeFirst());
-  if (!(await read(services, isDue))) return;
-  while (await write(services, (context) => chargeBatch(context, personId), { personId }));
+  for (const batch of await read(services, (context) => dueBatches(context, personId)))
+    await write(services, batch, { personId });
 }
 
-/** Returns whether there may be more. */
-async function chargeBatch(context: Context, personId?: string): Promise<boolean> {
-  const baskets = await dueBaskets(context, personId)
-    .select(['id', 'member_id', 'status'])
-    .limit(BATCH)
-    .execute();
-  if (baskets.length > 0) {
-    // Whether a basket is free is fixed only once it is settled.
-    await settleMembers(
-      context,
-      baskets.filter(isOpen).map((basket) => basket.member_id),
-    );
-    await enter(
-      context,
-      'basket',
-      await priceBaskets(
-        context,
-        baskets.map(({ id }) => id),
-      ),
-    );
-  }
-  const orders = await dueOrders(context, personId).select('id').limit(BATCH).execute();
-  if (orders.length > 0)
-    await enter(
-      context,
-      'order',
-      await priceOrders(
-        context,
-        orders.map(({ id }) => id),
-      ),
-    );
-  return baskets.length === BATCH || orders.length === BATCH;
+/** A batch that another process has run meanwhile comes to the same result. */
+async function dueBatches(context: Context, personId?: string) {
+  const { baskets, orders } = await findDue(context, personId);
+  return [
+    ...chunks(baskets, BATCH).map(
+      (ids) => async (writing: Context) =>
+        enter(writing, 'basket', await priceBaskets(writing, ids)),
+    ),
+    ...chunks(orders, BATCH).map(
+      (ids) => async (writing: Context) => enter(writing, 'order', await priceOrders(writing, ids)),
+    ),
+  ];
 }
 
 /** An entry that is on no statement yet is replaced. One that is on a statement gets a correction. */

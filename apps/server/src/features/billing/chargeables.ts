@@ -1,7 +1,8 @@
-import { basketCharge, type ChargeLine, orderCharge } from '@food-basket/rules';
+import { basketCharge, type ChargeLine, isOpen, orderCharge } from '@food-basket/rules';
 import { type SqlBool, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { byName } from '../../texts/by-name.ts';
+import { settleMembers } from '../baskets/settle.ts';
 
 /** A basket or an order, with what it costs now. */
 export interface Chargeable {
@@ -19,22 +20,41 @@ const SUBSTITUTE_NAME = [
 // Spelt as in the partial indexes, or SQLite would not use them.
 const UNCHARGED = sql<SqlBool>`not is_charged`;
 
-/** Baskets whose day is over, and that are new or have changed since they were charged. */
-export function dueBaskets({ tx, today }: Context, personId?: string) {
-  const due = tx.selectFrom('basket').where(UNCHARGED).where('delivery_date', '<', today);
-  return personId ? due.where('member_id', '=', personId) : due;
-}
-
-export function dueOrders({ tx, today }: Context, personId?: string) {
-  const due = tx
+/** The ids of the baskets and orders whose day is over, and that are new or changed since they were charged. */
+export async function findDue({ tx, today }: Context, personId?: string) {
+  const baskets = await tx
+    .selectFrom('basket')
+    .select('id')
+    .where(UNCHARGED)
+    .where('delivery_date', '<', today)
+    .where((eb) => eb.and({ member_id: personId }))
+    .orderBy('member_id')
+    .execute();
+  const orders = await tx
     .selectFrom('trade_order')
+    .select('id')
     .where(UNCHARGED)
     .where('pickup_date', '<', today)
-    .where('status', '=', 'placed');
-  return personId ? due.where('client_id', '=', personId) : due;
+    .where('status', '=', 'placed')
+    .where((eb) => eb.and({ client_id: personId }))
+    .orderBy('client_id')
+    .execute();
+  return { baskets: baskets.map(({ id }) => id), orders: orders.map(({ id }) => id) };
 }
 
-export async function priceBaskets({ tx }: Context, ids: string[]): Promise<Chargeable[]> {
+export async function priceBaskets(context: Context, ids: string[]): Promise<Chargeable[]> {
+  const { tx } = context;
+  // Whether a basket is free is fixed only once it is settled.
+  const statuses = await tx
+    .selectFrom('basket')
+    .select(['member_id', 'status'])
+    .where('id', 'in', ids)
+    .execute();
+  await settleMembers(
+    context,
+    statuses.filter(isOpen).map((basket) => basket.member_id),
+  );
+
   const baskets = await tx.selectFrom('basket').selectAll().where('id', 'in', ids).execute();
   const extras = await tx
     .selectFrom('basket_line')

@@ -53,20 +53,24 @@ export async function generateBaskets(
 
 /** The same for everyone, in short transactions. It writes nothing where nothing differs. */
 export async function generateAllBaskets(services: Services, onProgress?: Progress): Promise<void> {
-  const members = await read(services, ({ tx }) =>
-    tx.selectFrom('membership').select('member_id').distinct().execute(),
-  );
+  const members = await read(services, allMembers);
   const compare = await read(services, prepareComparison);
-  const groups = chunks(
-    members.map((row) => row.member_id),
-    MEMBERS_PER_TRANSACTION,
-  );
+  const groups = chunks(members, MEMBERS_PER_TRANSACTION);
   for (const [done, ids] of groups.entries()) {
     onProgress?.(done, groups.length);
     if (Object.values(await compare(ids)).some((baskets) => baskets.length > 0))
       await write(services, (context) => generateBaskets(context, ids));
     await setImmediate();
   }
+}
+
+async function allMembers({ tx }: Context): Promise<string[]> {
+  const members = await tx
+    .selectFrom('profile')
+    .select('id')
+    .where('role', '=', 'member')
+    .execute();
+  return members.map(({ id }) => id);
 }
 
 /** A basket on a closed day is added as cancelled, so that its member sees why none comes. */

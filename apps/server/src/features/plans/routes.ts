@@ -3,7 +3,7 @@ import type { Routes } from '../../http/handler.ts';
 import { listDeliveries } from './deliveries.ts';
 import { createPlan, listPlans, updatePlan } from './plans.ts';
 import { listPlanMembers, membershipsOf } from './read-memberships.ts';
-import { setContents } from './set-contents.ts';
+import { previewContents, setContents } from './set-contents.ts';
 import { setMemberships } from './set-memberships.ts';
 
 export const planRoutes = {
@@ -23,5 +23,6 @@ export const planRoutes = {
 
   listDeliveries: async (context, { query }) =>
     wholeList(await listDeliveries(context, query.from, query.to)),
+  previewContents: (context, { body }) => previewContents(context, body.deliveries),
   setContents: (context, { body }) => setContents(context, body.deliveries),
 } satisfies Routes;

@@ -1,6 +1,6 @@
 import { Refusal } from '@food-basket/api';
 import type { Contents } from '@food-basket/api/staff';
-import { addDays, isSameContents, weekOf } from '@food-basket/rules';
+import { addDays, isSameContents, roomForExtras, weekOf } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { insertAll } from '../../db/bulk.ts';
 import { found } from '../../refusals.ts';
@@ -44,6 +44,30 @@ export async function setContents(context: Context, deliveries: readonly Content
   return { baskets, members_told: told.size };
 }
 
+export async function previewContents(context: Context, deliveries: readonly Contents[]) {
+  const members = new Set<string>();
+  for (const { plan_id, date, lines } of deliveries) {
+    const room = new Map(lines.map((line) => [line.product_id, roomForExtras(line.default_qty)]));
+    const extras = await basketsIn(context, plan_id, weekOf(date))
+      .innerJoin('basket_line', 'basket_id', 'basket.id')
+      .select(['member_id', 'product_id', 'added_qty'])
+      .where('edit_cutoff', '>', context.now)
+      .where('added_qty', '>', 0)
+      .execute();
+    for (const { member_id, product_id, added_qty } of extras)
+      if (added_qty > (room.get(product_id) ?? added_qty)) members.add(member_id);
+  }
+  return { members: members.size };
+}
+
+function basketsIn({ tx }: Context, planId: string, week: string) {
+  return tx
+    .selectFrom('basket')
+    .where('delivery_date', '>=', week)
+    .where('delivery_date', '<=', addDays(week, 6))
+    .where('plan_id', '=', planId);
+}
+
 /** Cancelled ones too, since staff may reinstate them. Refuses a delivery that cannot be planned. */
 async function openBaskets(context: Context, planId: string, week: string) {
   const { tx, now } = context;
@@ -51,12 +75,8 @@ async function openBaskets(context: Context, planId: string, week: string) {
     await tx.selectFrom('plan').selectAll().where('id', '=', planId).executeTakeFirst(),
     'plan',
   );
-  const baskets = await tx
-    .selectFrom('basket')
+  const baskets = await basketsIn(context, planId, week)
     .select(['id', 'status', 'edit_cutoff'])
-    .where('delivery_date', '>=', week)
-    .where('delivery_date', '<=', addDays(week, 6))
-    .where('plan_id', '=', planId)
     .execute();
   const planned = termsIn(context, plan, week);
   const cutoffs = baskets.length > 0 ? baskets : planned ? [planned] : [];
