@@ -7,6 +7,7 @@ import { useCoop } from '../../data/coop.tsx';
 import { useList } from '../../data/use-read.ts';
 import { useWrite } from '../../data/use-write.ts';
 import { count } from '../../data/words.ts';
+import { confirm } from '../../ui/confirm.tsx';
 import { useLeaveWarning } from '../../ui/form/leave-warning.ts';
 import { MonthStepper } from '../../ui/month-stepper.tsx';
 import { Page } from '../../ui/page.tsx';

@@ -4,7 +4,7 @@ import { readClosedDays } from '../calendar/closed-days.ts';
 import { notify } from '../notices/send-notices.ts';
 import { skipAwayBaskets } from './away.ts';
 import { cancelBaskets } from './cancel-baskets.ts';
-import { settleMembers } from './settle.ts';
+import { settleMembers, settleThoseDue } from './settle.ts';
 
 /**
  * Call it after open baskets have moved to another day or pickup point, or a closure has gone.
@@ -23,7 +23,17 @@ export async function followClosures(
       .where('member_id', 'in', members)
       .where('delivery_date', '>=', today)
       .where('edit_cutoff', '>', now)
-      .where((eb) => eb('status', '!=', 'cancelled').or('cancel_cause', '=', 'closure'))
+      .where((eb) => {
+        const closureThatDay = eb
+          .selectFrom('closure')
+          .select('closure.id')
+          .whereRef('from_date', '<=', 'delivery_date')
+          .whereRef('to_date', '>=', 'delivery_date');
+        return eb.or([
+          eb('cancel_cause', '=', 'closure'),
+          eb('status', '!=', 'cancelled').and(eb.exists(closureThatDay)),
+        ]);
+      })
       .orderBy('delivery_date')
       .execute();
     const changing = baskets.filter(
@@ -35,7 +45,7 @@ export async function followClosures(
 
     const shut = changing.filter((basket) => !basket.cancel_cause);
     const reopened = changing.filter((basket) => basket.cancel_cause);
-    await settleMembers(
+    await settleThoseDue(
       context,
       changing.map((basket) => basket.member_id),
     );

@@ -69,6 +69,19 @@ async function membersDue({ tx, now }: Context): Promise<string[]> {
   return rows.map((row) => row.member_id);
 }
 
+/** Enough before a change to many members' baskets, since only a cutoff unsettles them by itself. */
+export async function settleThoseDue(
+  context: Context,
+  memberIds: readonly string[],
+): Promise<void> {
+  if (memberIds.length === 0) return;
+  const due = new Set(await membersDue(context));
+  await settleMembers(
+    context,
+    memberIds.filter((id) => due.has(id)),
+  );
+}
+
 /** Settles everyone, inside a staff action that reads or changes many members' baskets. */
 export async function settleEveryone(context: Context): Promise<void> {
   await settleMembers(context, await membersDue(context));

@@ -8,7 +8,7 @@ import type { Progress } from '../../worker/tasks.ts';
 import { skipAwayBaskets } from '../baskets/away.ts';
 import { cancelBaskets } from '../baskets/cancel-baskets.ts';
 import { followClosures } from '../baskets/follow-closures.ts';
-import { settleMembers } from '../baskets/settle.ts';
+import { settleMembers, settleThoseDue } from '../baskets/settle.ts';
 import { readClosedDays } from '../calendar/closed-days.ts';
 import { notify } from '../notices/send-notices.ts';
 import { type Differences, prepareComparison } from './compare.ts';
@@ -38,7 +38,7 @@ export async function generateBaskets(
       ...new Set([...missing, ...moved, ...unwanted].map((basket) => basket.member_id)),
     ];
 
-    await settleMembers(context, reordered);
+    await settleThoseDue(context, reordered);
     await withdraw(context, unwanted);
     await update(context, outdated);
     const addedIds = await add(context, missing);
