@@ -56,6 +56,7 @@ export const DEEDS: Record<Audited, string> = {
   deactivatePerson: 'Deactivated a person',
   reactivatePerson: 'Reactivated a person',
   deletePerson: 'Deleted a person',
+  signOutPerson: 'Signed a person out everywhere',
   startTwoStep: 'Began setting up two-step sign-in',
   confirmTwoStep: 'Turned on two-step sign-in',
   stopTwoStep: 'Turned off two-step sign-in',
