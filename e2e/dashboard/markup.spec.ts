@@ -38,8 +38,8 @@ test('markup stays text on every page of the dashboard, in print and in an expor
 });
 
 for (const [who, list, screens] of [
-  ['member', 'listBaskets', ['baskets', 'baskets/:id', 'notices', 'profile']],
-  ['chef', 'listOrders', ['pos', 'orders/:id', 'notifications', 'profile']],
+  ['member', 'listBaskets', ['baskets', 'basket/:id', 'notices', 'profile']],
+  ['chef', 'listOrders', ['pos', 'order/:id', 'notifications', 'profile']],
 ]) {
   test(`markup stays text in the ${who}’s app`, async ({ openPhone, coop }) => {
     const { items } = await (await coop.actAs(demoPerson(who).email)).call(list);

@@ -2,15 +2,23 @@ import { readConfig } from '../../src/config.ts';
 import { openDatabase } from '../../src/db/database.ts';
 import { checkBooks } from '../../src/features/books/checks.ts';
 
+// Listing the tables takes PostgreSQL longer than reading them.
+const tableNames = new WeakMap();
+
 /** Every row of every table, in a form that is equal on both databases for equal data. */
 export async function contents(tx, leftOut = []) {
-  const tables = {};
-  for (const { name } of await tx.introspection.getTables()) {
-    if (['request_count', ...leftOut].includes(name)) continue;
-    const rows = await tx.selectFrom(name).selectAll().execute();
-    tables[name] = rows.map((row) => JSON.stringify(row)).sort();
+  if (!tableNames.has(tx)) {
+    tableNames.set(
+      tx,
+      (await tx.introspection.getTables()).map(({ name }) => name),
+    );
   }
-  return tables;
+  const names = tableNames.get(tx).filter((name) => !['request_count', ...leftOut].includes(name));
+  const rowsOf = async (name) =>
+    (await tx.selectFrom(name).selectAll().execute()).map((row) => JSON.stringify(row)).sort();
+  return Object.fromEntries(
+    await Promise.all(names.map(async (name) => [name, await rowsOf(name)])),
+  );
 }
 
 /** The tables in which a text occurs. */

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 export const MARKUP = `=1+1 <img src=x id=injected> "';, {{name}}\r\nX-Injected: `;
 
 const WRITTEN_BY_PEOPLE =
-  /^(\w*name|title|body|note|reason|description|origin|address|opening_hours|unit|instructions|category)$/;
+  /^(\w*name|title|body|note|reason|description|origin|address|opening_hours|unit|instructions|category|coop_details|payment_instructions)$/;
 
 /** Starts every name, note and notice with `MARKUP`, in whichever table it is. */
 export function addMarkupEverywhere(coop) {

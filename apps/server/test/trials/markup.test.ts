@@ -37,6 +37,15 @@ test('markup stays text in the calendar feed', async () => {
   expect(feed).not.toMatch(/^X-Injected/m);
 });
 
+test('markup stays text in printed statements', async () => {
+  const { next } = await coop.staff.call('previewMonth');
+  const query = { month: next.month };
+  await coop.staff.call('closeMonth', { body: query });
+  const { html } = await coop.staff.call('printStatements', { query });
+  expect(html).toContain('&lt;img src=x id=injected&gt;');
+  expect(html).not.toContain('<img src=x');
+});
+
 test.each(['products', 'people'])('no cell of exported %s is a formula', async (kind) => {
   const { stdout } = await command(['export', kind], coop.env);
   expect(stdout).toContain('=1+1 <img src=x id=injected> ""');

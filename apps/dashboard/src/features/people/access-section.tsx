@@ -35,6 +35,7 @@ export function AccessSection({ person }: { person: Person }) {
   const makeLink = useWrite('createPasswordLinks');
   const deactivate = useWrite('deactivatePerson', { done: `${display_name} is deactivated` });
   const reactivate = useWrite('reactivatePerson', { done: `${display_name} is back` });
+  const signOut = useWrite('signOutPerson', { done: `${display_name} is signed out everywhere` });
   const erase = useWrite('deletePerson', { done: 'Their personal details are deleted' });
 
   async function showLink() {
@@ -95,6 +96,15 @@ export function AccessSection({ person }: { person: Person }) {
           >
             {status === 'active' ? 'Make a password link' : 'Make an invitation'}
           </Button>
+          {status === 'active' && (
+            <Button
+              variant="default"
+              loading={signOut.pending}
+              onClick={() => signOut.run(request)}
+            >
+              Sign out everywhere
+            </Button>
+          )}
           <Button
             variant="subtle"
             color="tomato"

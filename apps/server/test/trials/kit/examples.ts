@@ -7,9 +7,11 @@ import { createProps, PHOTO, uniqueName } from './props.ts';
 /** Which record a path's parameter names, by the segment before it. */
 const PARAMS = {
   away: 'away',
+  balances: 'member',
   baskets: 'basket',
   categories: 'category',
   closures: 'closure',
+  entries: 'entry',
   memberships: 'member',
   notices: 'notice',
   orders: 'order',
@@ -21,6 +23,7 @@ const PARAMS = {
   recipes: 'recipe',
   repeats: 'repeat',
   'standing-orders': 'standingOrder',
+  statements: 'statement',
   writes: 'write',
 };
 
@@ -34,6 +37,7 @@ const FIELDS = [
   [/^plan_id/, (props) => props.id('plan')],
   [/basket_id/, (props) => props.id('basket')],
   [/^order_id/, (props) => props.id('order')],
+  [/^month$/, async (props) => (await props.statement()).month],
   [/^email$/, () => `${uniqueName().replace(' ', '')}@example.org`],
   [/password$/, () => PASSWORD],
   [/^edit_cutoff$/, (props) => `${props.day(8)}T18:00:00Z`],
@@ -73,6 +77,7 @@ const SPECIAL = {
     const { key } = await (await staff()).call('startTwoStep', { body });
     return { body: { code: new TOTP({ secret: key }).generate({ timestamp: +coop.now() }) } };
   },
+  closeMonth: async (props) => ({ body: await props.openMonth() }),
   changeStock: () => ({ body: { delta: 3 } }),
   createClosure: async (props) => ({ body: { pickup_point_id: await props.id('pickupPoint') } }),
   orderCategories: async (props) => ({
@@ -111,6 +116,12 @@ export async function sample(props, described, name = '', whole = false) {
   return FIELDS.find(([pattern]) => pattern.test(name))?.[1](props) ?? uniqueName();
 }
 
+/** What is given is not made a second time, since making it may have an effect of its own. */
+async function sampleBeside(props, described, given = {}) {
+  const others = Object.entries(described.keys ?? {}).filter(([key]) => !(key in given));
+  return { ...(await sample(props, { ...described, keys: Object.fromEntries(others) })), ...given };
+}
+
 /** A request that works, made from the endpoint's schemas, and the person for whom it works. */
 export async function exampleOf(coop, name) {
   const endpoint = allEndpoints[name];
@@ -132,7 +143,7 @@ export async function exampleOf(coop, name) {
     request[part] =
       endpoint[part] === bytes
         ? (special[part] ?? PHOTO)
-        : { ...(await sample(props, endpoint[part].describe())), ...special[part] };
+        : await sampleBeside(props, endpoint[part].describe(), special[part]);
   }
   return { endpoint, props, request, status, owner: await props[owner]() };
 }

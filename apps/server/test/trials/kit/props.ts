@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
-import { addDays } from '@food-basket/rules';
+import { addDays, addMonths } from '@food-basket/rules';
 
 export const PHOTO = readFileSync(
   new URL('../../../../mobile/assets/favicon.png', import.meta.url),
 );
 
 let count = 0;
+let pastMonths = 0;
 export const uniqueName = () => `Name ${++count}`;
 
 /**
@@ -90,6 +91,29 @@ export function createProps(coop) {
     async passwordLink() {
       const { items } = await staff('createPasswordLinks', { person_ids: [await id('member')] });
       return { secret: items[0].url.split('#')[1] };
+    },
+    entry: async () =>
+      staff('recordEntry', { person_id: await id('member'), kind: 'fee', amount_cents: 100 }),
+    /** One that is over, later than every closed one, and has something to bill. */
+    async openMonth() {
+      const month = addMonths('2024-01', pastMonths++);
+      // Paid, so that no balance carries into the next example's month.
+      for (const kind of ['fee', 'payment']) {
+        await staff('recordEntry', {
+          person_id: await id('member'),
+          kind,
+          amount_cents: 100,
+          date: `${month}-15`,
+        });
+      }
+      return { month };
+    },
+    async statement() {
+      const query = await props.openMonth();
+      await staff('closeMonth', query);
+      const { items } = await coop.staff.call('listStatements', { query });
+      const member = await id('member');
+      return own({ ...query, ...items.find(({ person_id }) => person_id === member) });
     },
     calendarFeed: () => as('member', 'createCalendarFeed'),
     async write() {
