@@ -34,7 +34,8 @@ export async function audited<T>(
 
   // Of a file, the log keeps what came of it.
   const content = body instanceof Uint8Array ? (answer as Fields) : body;
-  const sent: Fields = { ...otherParams, ...query, ...content };
+  // All that is sent about one's own sign-in is a password or a code.
+  const sent: Fields = resource === 'sign-in' ? {} : { ...otherParams, ...query, ...content };
   const subject_id = id ?? text((answer as Fields | undefined)?.id);
   const isAboutPerson = resource === 'people';
   const named = personIn({ ...sent, ...record });

@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '@food-basket/rules';
 import i18next, { type ResourceLanguage, type TFunction } from 'i18next';
+import { checkCatalogs } from './check-catalogs.ts';
 
 export const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es', fr: 'fr', de: 'de' };
 
@@ -18,6 +19,7 @@ const DAY: Intl.DateTimeFormatOptions = {
 export function createTranslator(
   catalogs: Record<Language, ResourceLanguage>,
 ): (language: Language) => TFunction {
+  checkCatalogs(catalogs);
   const i18n = i18next.createInstance();
   void i18n.init({
     resources: Object.fromEntries(

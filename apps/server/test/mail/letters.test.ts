@@ -135,3 +135,29 @@ test('markup, line breaks and placeholders in people’s text stay text', async 
   }
   expect(mailbox.received[1].text).toContain(`requested for ${chef.email}`);
 });
+
+test('closing a month e-mails each statement once, whole, in its reader’s language', async ({
+  coop,
+  mailbox,
+}) => {
+  const member = await coop.addMember({ language: 'de' });
+  await member.call('updateMailChoices', { body: { mail_notices: true } });
+  await coop.staff.call('updateBillingSettings', {
+    body: { payment_instructions: 'IBAN ES00 1234' },
+  });
+  await coop.addOctober(member);
+  coop.setClock('2026-11-02T10:00');
+  for (const _ of ['once', 'again'])
+    await coop.staff.call('closeMonth', { body: { month: '2026-10' } });
+  await coop.send();
+
+  expect(mailbox.received).toMatchObject([
+    {
+      subject: 'Deine Abrechnung für Oktober 2026',
+      attachments: [{ filename: 'Abrechnung 2026-10.html' }],
+    },
+  ]);
+  const [{ text, attachments }] = mailbox.received;
+  expect(text).toMatch(/80,00\s€\n\n.*\nIBAN ES00 1234/);
+  expect(Buffer.from(attachments[0].content).toString()).toContain('29.10.2026');
+});

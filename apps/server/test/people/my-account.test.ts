@@ -143,6 +143,7 @@ test('deleting a trade client clears their notes, and keeps their totals', async
     { idempotencyKey: 'b' },
   );
   await chef.call('saveOrder', { body });
+  await chef.call('createStandingOrder', { body: { ...body, weekdays: [4] } });
   coop.setClock('2026-10-02T10:00');
 
   await deleteAccount(chef);
@@ -152,4 +153,30 @@ test('deleting a trade client clears their notes, and keeps their totals', async
     { total_cents: 300, voided_at: null },
     { total_cents: 300, voided_at: null },
   ]);
+});
+
+test('statements are in my data, and stay as issued after the account is deleted', async ({
+  coop,
+}) => {
+  const [member, other] = [await coop.addMember(ANA), await coop.addMember()];
+  await coop.addOctober(member);
+  coop.setClock('2026-11-02T10:00');
+  await coop.staff.call('closeMonth', { body: { month: '2026-10' } });
+  const payment = { kind: 'payment', amount_cents: 3000, date: '2026-11-02', note: 'From Quirós' };
+  await coop.staff.call('recordEntry', { body: { ...payment, person_id: member.id } });
+  const { statements, balance } = await member.call('getMyData');
+  expect([statements.length, statements[0].balance_cents, balance.balance_cents]).toEqual([
+    1, 8000, 5000,
+  ]);
+  expect((await other.call('getMyData')).statements).toEqual([]);
+
+  await deleteAccount(member);
+  expect(await coop.staff.call('getPersonStatement', { params: { id: statements[0].id } })).toEqual(
+    statements[0],
+  );
+  expect(
+    (await coop.staff.call('getPersonBalance', { params: { id: member.id } })).balance_cents,
+  ).toBe(5000);
+  expect(await tablesHolding(coop, 'Quirós')).toEqual(['statement']);
+  expect(await bookFaults(coop.services.db.reader)).toEqual([]);
 });

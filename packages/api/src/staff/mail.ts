@@ -14,7 +14,14 @@ import {
   pageQuery,
 } from '../schema.ts';
 
-const mailKind = oneOf(['password_link', 'password_changed', 'order', 'notice', 'test']);
+const mailKind = oneOf([
+  'password_link',
+  'password_changed',
+  'order',
+  'statement',
+  'notice',
+  'test',
+]);
 export type MailKind = Infer<typeof mailKind>;
 
 const mailStatus = oneOf(['waiting', 'sent', 'failed']);

@@ -24,8 +24,8 @@ const LABELS: Record<string, string> = {
   sort: 'Position',
 };
 
-/** What guards a write rather than being part of it. */
-const GUARDS = /^(expected|seen|map\.)/;
+/** What steers a write rather than being part of it. */
+const GUARDS = /^(expected|seen|map\.|is_correction)/;
 const ID = /^[\da-f]{8}-[\da-f-]{27}$/;
 
 function labelOf(field: string) {

@@ -20,6 +20,7 @@ const KINDS: Record<MailKind, string> = {
   password_link: 'Invitation or password link',
   password_changed: 'Password changed',
   order: 'Order confirmation',
+  statement: 'Statement',
   notice: 'Notice',
   test: 'Test',
 };

@@ -57,7 +57,7 @@ export function AccessSection({ person }: { person: Person }) {
 
   async function askAndErase() {
     const body =
-      'Their name, e-mail, phone number, notes and notices are deleted, and nothing brings them back. Statements and totals stay, under “Deleted account”, so settle what they owe first.';
+      'Their name, e-mail, phone number, notes and notices are deleted, and nothing brings them back. Issued statements stay as they are, with the name on them. Any balance stays too, under “Deleted account”, so settle it first.';
     if (
       await confirm({
         title: `Delete ${display_name} for good?`,

@@ -9,6 +9,7 @@ import { Loaded } from '../../ui/states.tsx';
 import { BasketsTable } from '../acting-for/baskets-table.tsx';
 import { OrdersTable } from '../acting-for/orders-table.tsx';
 import { History } from '../audit/history.tsx';
+import { BalanceSection } from '../billing/balance-section.tsx';
 import { NoticeDialog } from '../notices/notice-dialog.tsx';
 import { MembershipSection } from '../plans/membership-section.tsx';
 import { AccessSection } from './access-section.tsx';
@@ -57,6 +58,7 @@ function PersonView({ person }: { person: Person }) {
           <Stack gap="lg">
             {role === 'member' && <BasketsTable member={person} />}
             {role === 'trade' && <OrdersTable client={person} />}
+            {role !== 'staff' && <BalanceSection personId={id} />}
             <History about={id} />
           </Stack>
         </Grid.Col>

@@ -44,8 +44,17 @@ export function SignInPage() {
         </Button>
       </Fields>
       <Text size="xs" c="dimmed">
-        Forgot your password? Another member of staff can make you a new link under People. Members
-        and chefs use{' '}
+        Forgot your password? Another member of staff can make you a new link under People.{' '}
+        {coop.data?.sends_mail && (
+          <>
+            Or{' '}
+            <Anchor href="/app/sign-in?forgot=1" inherit>
+              get one by e-mail
+            </Anchor>
+            .{' '}
+          </>
+        )}
+        Members and chefs use{' '}
         <Anchor href="/app/" inherit>
           the app
         </Anchor>

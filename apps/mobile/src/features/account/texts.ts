@@ -19,7 +19,8 @@ export const { useTexts } = defineCatalog('account', {
       'Your coming baskets are cancelled. One that is already being prepared is still charged.',
     deleteOrders:
       'Your standing orders end, and orders for later days are cancelled unless they are already packed.',
-    deleteKept: 'The co-op keeps issued statements and totals, and anything you owe is still due.',
+    deleteKept:
+      'The co-op keeps its totals, and issued statements with your name on them. Anything you owe is still due.',
     deleteForGood: 'Delete for good',
     deleted: 'Your account has been deleted',
   },
@@ -43,7 +44,7 @@ export const { useTexts } = defineCatalog('account', {
     deleteOrders:
       'Terminan tus pedidos fijos y se anulan los de los próximos días, salvo los que ya estén preparados.',
     deleteKept:
-      'La cooperativa conserva los extractos emitidos y los totales, y lo que debas sigue pendiente.',
+      'La cooperativa conserva los totales y los extractos ya emitidos, que llevan tu nombre. Lo que debas sigue pendiente.',
     deleteForGood: 'Eliminar para siempre',
     deleted: 'Tu cuenta se ha eliminado',
   },
@@ -67,7 +68,7 @@ export const { useTexts } = defineCatalog('account', {
     deleteOrders:
       'Vos commandes récurrentes prennent fin, et celles des jours suivants sont annulées, sauf si elles sont déjà préparées.',
     deleteKept:
-      'La coopérative conserve les relevés émis et les totaux, et tout montant impayé reste dû.',
+      'La coopérative conserve les totaux et les relevés déjà émis, qui portent votre nom. Tout montant impayé reste dû.',
     deleteForGood: 'Supprimer définitivement',
     deleted: 'Votre compte a été supprimé',
   },
@@ -91,7 +92,7 @@ export const { useTexts } = defineCatalog('account', {
     deleteOrders:
       'Deine Daueraufträge enden. Bestellungen für spätere Tage werden storniert, wenn sie noch nicht gepackt sind.',
     deleteKept:
-      'Die Kooperative behält ausgestellte Abrechnungen und Summen, und offene Beträge bleiben fällig.',
+      'Die Kooperative behält die Summen und die ausgestellten Abrechnungen mit deinem Namen. Offene Beträge bleiben fällig.',
     deleteForGood: 'Endgültig löschen',
     deleted: 'Dein Konto wurde gelöscht',
   },

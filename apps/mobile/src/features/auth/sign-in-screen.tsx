@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ComponentRef, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { describeError } from '@/data/errors';
@@ -19,7 +20,8 @@ export function SignInScreen() {
   const [askAddress, setAskAddress] = useState(!address);
   const [email, setEmail] = useState(ending?.email ?? '');
   const [password, setPassword] = useState('');
-  const [forgot, setForgot] = useState(false);
+  // The dashboard sends staff here when they have forgotten theirs.
+  const [forgot, setForgot] = useState('forgot' in useLocalSearchParams());
   const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState(ending && t(ending.reason));

@@ -64,7 +64,7 @@ export async function reinstateBasket(context: Context, id: string): Promise<Bas
 
   await context.tx
     .updateTable('basket')
-    .set({ status: 'cancellable', cancel_cause: null })
+    .set({ status: 'cancellable', cancel_cause: null, is_charged: false })
     .where('id', '=', id)
     .execute();
   await settleMembers(context, [basket.member_id]);

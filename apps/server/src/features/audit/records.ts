@@ -26,8 +26,11 @@ const RESOURCES: Record<string, { table: string; join?: string; name: string }> 
   recipes: { table: 'recipe', name: 'title' },
   plans: { table: 'plan', name: 'name' },
   closures: { table: 'closure', name: 'from_date' },
+  entries: { table: 'entry', join: 'join profile on profile.id = person_id', name: 'display_name' },
   notices: { table: 'notice', name: 'title' },
 };
+
+const JSON_COLUMNS = ['allergens', 'ingredients', 'lines', 'weekdays'];
 
 /** A record as it stands, in the API's own terms, before a write changes it. */
 export async function readRecord(
@@ -35,13 +38,16 @@ export async function readRecord(
   resource: string,
   id: string | undefined,
 ): Promise<Fields | undefined> {
-  if (resource === 'settings') return settings;
+  if (resource.endsWith('settings')) return settings;
   const { table, join = '' } = RESOURCES[resource] ?? {};
   if (!table || !id) return undefined;
   const { rows } = await sql<Fields>`
     select * from ${sql.table(table)} ${sql.raw(resource === 'people' ? join : '')}
     where ${sql.ref(`${table}.id`)} = ${id}`.execute(tx);
   const [row] = rows;
+  for (const column of JSON_COLUMNS) {
+    if (typeof row?.[column] === 'string') row[column] = JSON.parse(row[column]);
+  }
   return row?.staff_name ? { ...row, display_name: row.staff_name, role: 'staff' } : row;
 }
 

@@ -13,6 +13,7 @@ import { newId } from '../../db/ids.ts';
 import { wrongField } from '../../refusals.ts';
 import { byName } from '../../texts/by-name.ts';
 import { notify } from '../notices/send-notices.ts';
+import { queueMail } from '../outbox/queue-mail.ts';
 import { balancesAtEndOf, lastClosedMonth } from './balances.ts';
 import { charge } from './charge.ts';
 
@@ -116,7 +117,7 @@ export async function closeMonthAndTell(context: Context, month: string): Promis
     .selectFrom('statement')
     .innerJoin('profile', 'profile.id', 'person_id')
     .innerJoin('account', 'account.id', 'person_id')
-    .select(['person_id', 'role'])
+    .select(['statement.id', 'person_id', 'role'])
     .where('month', '=', month)
     .where('active', '=', true)
     .execute();
@@ -127,6 +128,14 @@ export async function closeMonthAndTell(context: Context, month: string): Promis
       audience: role,
       kind: 'statement_issued',
       params: { month },
+    })),
+  );
+  await queueMail(
+    context,
+    readers.map(({ id, person_id }) => ({
+      account_id: person_id,
+      kind: 'statement',
+      subject_id: id,
     })),
   );
   return closed;

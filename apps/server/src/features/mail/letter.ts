@@ -5,7 +5,11 @@ export interface Letter {
   subject: string;
   body: string;
   rows?: { label: string; detail?: string | null; amount: string; isTotal?: boolean }[];
+  /** A paragraph under the rows. */
+  closing?: string | undefined;
   link?: { label: string; url: string };
+  /** A web page, which opens and prints in any browser. */
+  attachment?: { filename: string; content: string };
   /** Small print. */
   note?: string;
 }
@@ -17,11 +21,27 @@ export interface SignedLetter extends Letter {
   signature: string;
 }
 
-export function toText({ greeting, body, rows, link, note, signature }: SignedLetter): string {
+export function toText({
+  greeting,
+  body,
+  rows,
+  closing,
+  link,
+  note,
+  signature,
+}: SignedLetter): string {
   const table = rows
     ?.map(({ label, detail, amount }) => `${label}${detail ? ` (${detail})` : ''}: ${amount}`)
     .join('\n');
-  return [greeting, body, table, link && `${link.label}\n${link.url}`, note, `-- \n${signature}`]
+  return [
+    greeting,
+    body,
+    table,
+    closing,
+    link && `${link.label}\n${link.url}`,
+    note,
+    `-- \n${signature}`,
+  ]
     .filter(Boolean)
     .join('\n\n');
 }
@@ -37,6 +57,7 @@ export function toHtml({
   greeting,
   body,
   rows,
+  closing,
   link,
   note,
   signature,
@@ -56,6 +77,7 @@ export function toHtml({
 <p>${safe(greeting)}</p>
 <p>${safe(body)}</p>
 ${lines ? `<table style="width:100%;border-collapse:collapse">${lines.join('')}</table>` : ''}
+${closing ? `<p>${safe(closing)}</p>` : ''}
 ${link ? `<p style="margin:24px 0"><a href="${safe(link.url)}" style="${button}">${safe(link.label)}</a></p>` : ''}
 <p style="${SMALL};margin-bottom:0">${safe([note, signature].filter(Boolean).join('\n'))}</p>
 </div></body></html>`;

@@ -51,7 +51,7 @@ async function claimNext(context: Context) {
   const mail = await due(context)
     .selectAll()
     // Someone who waits for a link or a confirmation goes before a notice to thousands.
-    .orderBy((eb) => eb('kind', 'in', ['notice']))
+    .orderBy((eb) => eb('kind', 'in', ['notice', 'statement']))
     .orderBy('id')
     .limit(1)
     .executeTakeFirst();

@@ -42,6 +42,9 @@ export function openSmtp(smtpUrl: string, { mailFrom, publicUrl = '' }: Config) 
           subject: letter.subject,
           text: toText(letter),
           html: toHtml(letter),
+          attachments: letter.attachment
+            ? [{ ...letter.attachment, contentType: 'text/html; charset=utf-8' }]
+            : [],
           headers: { 'Auto-Submitted': 'auto-generated', 'Content-Language': letter.language },
         });
         return undefined;

@@ -1,9 +1,8 @@
-import { createTranslator } from '../../texts/translator.ts';
-
 const en = {
   greeting: 'Hello {{name}},',
   signature: 'This e-mail comes from {{coop}}.',
   openApp: 'Open the app',
+  amount: '{{cents, money}}',
   invitation: {
     subject: 'Your account at {{coop}}',
     body: '{{coop}} has made you an account for {{email}}. Choose a password to start using it.',
@@ -24,7 +23,10 @@ const en = {
     subject: 'Your order for {{date, day}}',
     body: 'We have your order. Collect it on {{date, day}} at {{place}}.',
     total: 'Total',
-    amount: '{{cents, money}}',
+  },
+  statement: {
+    subject: 'Your statement for {{month, month}}',
+    body: 'Here is your statement for {{month, month}}. The attachment has every line, and prints from any browser.',
   },
   notice: {
     note: 'You asked for notices by e-mail. To stop them, open My account in your profile.',
@@ -36,6 +38,7 @@ const es: typeof en = {
   greeting: 'Hola, {{name}}:',
   signature: 'Este correo te lo envía {{coop}}.',
   openApp: 'Abrir la app',
+  amount: '{{cents, money}}',
   invitation: {
     subject: 'Tu cuenta en {{coop}}',
     body: '{{coop}} te ha creado una cuenta con el correo {{email}}. Elige una contraseña para empezar a usarla.',
@@ -56,7 +59,10 @@ const es: typeof en = {
     subject: 'Tu pedido para el {{date, day}}',
     body: 'Hemos recibido tu pedido. Recógelo el {{date, day}} en {{place}}.',
     total: 'Total',
-    amount: '{{cents, money}}',
+  },
+  statement: {
+    subject: 'Tu extracto de {{month, month}}',
+    body: 'Aquí tienes tu extracto de {{month, month}}. El archivo adjunto incluye todo el detalle y se puede imprimir desde cualquier navegador.',
   },
   notice: {
     note: 'Has pedido recibir los avisos por correo. Para dejar de recibirlos, abre Mi cuenta en tu perfil.',
@@ -71,6 +77,7 @@ const fr: typeof en = {
   greeting: 'Bonjour {{name}},',
   signature: 'Cet e-mail vous est envoyé par {{coop}}.',
   openApp: 'Ouvrir l’application',
+  amount: '{{cents, money}}',
   invitation: {
     subject: 'Votre compte chez {{coop}}',
     body: '{{coop}} vous a créé un compte à l’adresse {{email}}. Choisissez un mot de passe pour commencer.',
@@ -91,7 +98,10 @@ const fr: typeof en = {
     subject: 'Votre commande pour le {{date, day}}',
     body: 'Nous avons bien reçu votre commande. Retirez-la le {{date, day}} : {{place}}.',
     total: 'Total',
-    amount: '{{cents, money}}',
+  },
+  statement: {
+    subject: 'Votre relevé : {{month, month}}',
+    body: 'Voici votre relevé pour {{month, month}}. La pièce jointe en donne le détail et s’imprime depuis n’importe quel navigateur.',
   },
   notice: {
     note: 'Vous avez demandé à recevoir les annonces par e-mail. Pour arrêter, ouvrez Mon compte dans votre profil.',
@@ -106,6 +116,7 @@ const de: typeof en = {
   greeting: 'Hallo {{name}},',
   signature: 'Diese E-Mail kommt von {{coop}}.',
   openApp: 'App öffnen',
+  amount: '{{cents, money}}',
   invitation: {
     subject: 'Dein Konto bei {{coop}}',
     body: '{{coop}} hat für {{email}} ein Konto angelegt. Wähle ein Passwort, dann kann es losgehen.',
@@ -126,7 +137,10 @@ const de: typeof en = {
     subject: 'Deine Bestellung für {{date, day}}',
     body: 'deine Bestellung ist bei uns angekommen. Hol sie am {{date, day}} hier ab: {{place}}.',
     total: 'Summe',
-    amount: '{{cents, money}}',
+  },
+  statement: {
+    subject: 'Deine Abrechnung für {{month, month}}',
+    body: 'hier ist deine Abrechnung für {{month, month}}. Der Anhang enthält alle Posten und lässt sich in jedem Browser drucken.',
   },
   notice: {
     note: 'Du hast Mitteilungen per E-Mail gewählt. Um sie abzustellen, öffne Mein Konto in deinem Profil.',
@@ -137,4 +151,4 @@ const de: typeof en = {
   },
 };
 
-export const mailTexts = createTranslator({ en, es, fr, de });
+export const MAIL_TEXTS = { en, es, fr, de };

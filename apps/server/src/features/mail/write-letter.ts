@@ -1,19 +1,25 @@
 import type { MailKind } from '@food-basket/api/staff';
 import type { Context } from '../../context.ts';
+import { createTranslator } from '../../texts/translator.ts';
 import type { Account } from '../accounts/accounts.ts';
 import { createLinks, LINK_HOURS } from '../accounts/password-links.ts';
+import { statementPage } from '../billing/statement-page.ts';
+import { getStatement } from '../billing/statements.ts';
+import { STATEMENT_WORDS } from '../billing/texts.ts';
 import { getPickupPoint } from '../calendar/pickup-points.ts';
 import { wordNotice } from '../notices/word-notice.ts';
 import { getOrder } from '../orders/read-orders.ts';
 import type { Letter, SignedLetter } from './letter.ts';
-import { mailTexts } from './texts.ts';
+import { MAIL_TEXTS } from './texts.ts';
+
+const translatorFor = createTranslator(MAIL_TEXTS);
 
 interface Desk {
   context: Context;
   reader: Account;
   subjectId: string;
   /** It knows the co-op's name and currency, and the reader's name and e-mail. */
-  t: (key: string, values?: object) => string;
+  t: (key: string, values?: Record<string, unknown> & { currency?: string }) => string;
 }
 
 const appLink = ({ t, context }: Desk) => ({
@@ -49,7 +55,7 @@ const WRITERS: Record<MailKind, (desk: Desk) => Promise<Letter | undefined>> = {
       date: order.pickup_date,
       place: [name, address, opening_hours].filter(Boolean).join(', '),
     };
-    const amount = (cents: number) => t('order.amount', { cents });
+    const amount = (cents: number) => t('amount', { cents });
     const lines = order.lines.map((line) => ({
       label: `${line.qty} × ${[line.name, line.unit].filter(Boolean).join(', ')}`,
       detail: line.note,
@@ -63,6 +69,39 @@ const WRITERS: Record<MailKind, (desk: Desk) => Promise<Letter | undefined>> = {
         { label: t('order.total'), amount: amount(order.total_cents), isTotal: true },
       ],
       link: appLink(desk),
+    };
+  },
+
+  async statement(desk) {
+    const { context, reader, subjectId, t } = desk;
+    const worded = await getStatement(context, { id: subjectId }, reader.language);
+    const { month, currency, balance_cents, payment_instructions, ...figures } = worded.statement;
+    const words = STATEMENT_WORDS[reader.language];
+    const row = (label: string, cents: number) => ({
+      label,
+      amount: t('amount', { cents, currency }),
+    });
+    return {
+      subject: t('statement.subject', { month }),
+      body: t('statement.body', { month }),
+      rows: [
+        row(words.opening, figures.opening_cents),
+        row(words.charges, figures.charges_cents),
+        row(words.payments, 0 - figures.payments_cents),
+        {
+          ...row(balance_cents < 0 ? words.inCredit : words.toPay, Math.abs(balance_cents)),
+          isTotal: true,
+        },
+      ],
+      closing:
+        balance_cents > 0 && payment_instructions
+          ? `${words.howToPay}\n${payment_instructions}`
+          : undefined,
+      link: appLink(desk),
+      attachment: {
+        filename: `${words.statement} ${month}.html`,
+        content: statementPage([worded]),
+      },
     };
   },
 
@@ -89,8 +128,12 @@ export async function writeLetter(
 ): Promise<SignedLetter | undefined> {
   const { name: coop, currency } = context.settings;
   const { language, email, display_name: name } = reader;
+  const translate = translatorFor(language);
   const t: Desk['t'] = (key, values) =>
-    mailTexts(language)(key, { replace: { coop, name, email, ...values }, currency });
+    translate(key, {
+      replace: { coop, name, email, ...values },
+      currency: values?.currency ?? currency,
+    });
   const letter = await WRITERS[mail.kind]({ context, reader, subjectId: mail.subject_id ?? '', t });
   return (
     letter && { ...letter, coop, language, greeting: t('greeting'), signature: t('signature') }

@@ -7,6 +7,9 @@ import type { NoticeContent } from './kinds/index.ts';
 
 export type GeneratedNotice = NoticeContent & { recipient_id: string; audience: Role };
 
+/** These come with an e-mail of their own, which says more. */
+const MAILED_ANYWAY: NoticeContent['kind'][] = ['statement_issued', 'order_placed_for'];
+
 /** Tells people what happened to their baskets and orders, by e-mail too where they asked for that. */
 export async function notify(context: Context, notices: readonly GeneratedNotice[]): Promise<void> {
   const { tx, now } = context;
@@ -25,6 +28,7 @@ export async function notify(context: Context, notices: readonly GeneratedNotice
       .innerJoin('account', 'account.id', 'recipient_id')
       .select(['account.id as account_id', 'notice.id as subject_id'])
       .where('notice.id', 'in', ids)
+      .where('kind', 'not in', MAILED_ANYWAY)
       .where('mail_notices', '=', true)
       .where('account.active', '=', true)
       .execute();

@@ -8,6 +8,7 @@ import { forgetRoutines } from './delete-person.ts';
 const HISTORY = [
   ['basket', 'member_id'],
   ['trade_order', 'client_id'],
+  ['entry', 'person_id'],
 ] as const;
 
 /** Mends a wrong choice. The app opens other tabs for the new role, so they sign in again. */

@@ -6,7 +6,7 @@ import { getLivingPerson } from './read-people.ts';
 
 const DELETED_NAME = 'Deleted account';
 
-/** Personal details go for good. Baskets, orders and statements stay, under no name. */
+/** Personal details go for good. Baskets and orders stay under no name, and issued statements as they were. */
 export async function deletePerson(context: Context, id: string): Promise<void> {
   const { tx, now } = context;
   const { email, role } = await getLivingPerson(context, id);
@@ -37,6 +37,12 @@ export async function deletePerson(context: Context, id: string): Promise<void> 
     .where('note', 'is not', null)
     .execute();
   await stopTwoStep(context, id);
+  await tx
+    .updateTable('entry')
+    .set({ note: '' })
+    .where('month', 'is', null)
+    .where('person_id', '=', id)
+    .execute();
   await forgetRoutines(context, id);
   await forgetTraces(context, id, email);
 }

@@ -1,6 +1,8 @@
 import type { Profile } from '@food-basket/api';
 import type { Language } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
+import { getBalance } from '../billing/balances.ts';
+import { readStatements } from '../billing/statements.ts';
 import { listAllNotices } from '../notices/read-notices.ts';
 import { listStandingOrders } from '../standing-orders/read-standing.ts';
 import { getPerson } from './read-people.ts';
@@ -25,6 +27,10 @@ export async function collectMyData(context: Context, profile: Profile, language
       .where('account_id', '=', id)
       .execute(),
     ...(await (profile.role === 'member' ? memberData(context, id) : clientData(context, profile))),
+    balance: await getBalance(context, id, language),
+    statements: (await readStatements(context, { person_id: id }, () => language)).map(
+      ({ statement }) => statement,
+    ),
     notices: await listAllNotices(context, profile, language),
     mail: await tx
       .selectFrom('mail')
