@@ -85,7 +85,7 @@ export const { t } = defineCatalog('data', {
     out_of_stock: 'Ein Produkt ist ausverkauft',
     price_changed: 'Ein Preis hat sich geändert. Prüfe ihn und versuche es erneut.',
     not_editable: 'Dieser Korb kann nicht mehr geändert werden',
-    not_cancellable: 'Dieser Korb kann nicht mehr abbestellt werden',
+    not_cancellable: 'Dieser Korb kann nicht mehr storniert werden',
     not_saved: 'Diese Bestellung wurde schon aufgegeben',
     not_placed: 'Diese Bestellung wurde nicht aufgegeben',
     no_pickup_point: 'Wähle im Profil eine Abholstelle',

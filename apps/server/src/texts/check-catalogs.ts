@@ -14,6 +14,7 @@ export function checkCatalogs(catalogs: Record<Language, object>): void {
   const english = new Set(shapeOf(catalogs.en));
   for (const language of LANGUAGES) {
     const differences = [...english.symmetricDifference(new Set(shapeOf(catalogs[language])))];
-    if (differences.length > 0) throw new Error(`The ${language} texts differ from the English: ${differences.join(' | ')}`);
+    if (differences.length > 0)
+      throw new Error(`The ${language} texts differ from the English: ${differences.join(' | ')}`);
   }
 }

@@ -20,7 +20,7 @@ export function useAuditColumns() {
             </Text>
           </>
         ),
-        width: 184,
+        width: 204,
       },
       {
         header: 'What',

@@ -17,7 +17,7 @@ import { DataTable } from '../../ui/table/data-table.tsx';
 const LIVE = { refreshInterval: 5000 };
 
 const KINDS: Record<MailKind, string> = {
-  password_link: 'Invitation or password link',
+  password_link: 'Password link',
   password_changed: 'Password changed',
   order: 'Order confirmation',
   statement: 'Statement',
@@ -61,8 +61,8 @@ const COLUMNS: Column<Mail>[] = [
       </>
     ),
   },
-  { header: 'What', value: ({ kind }) => KINDS[kind], width: 220 },
-  { header: 'Written', kind: 'instant', value: (mail) => mail.created_at, width: 180 },
+  { header: 'What', value: ({ kind }) => KINDS[kind], width: 190 },
+  { header: 'Written', kind: 'instant', value: (mail) => mail.created_at, width: 200 },
   {
     header: 'Status',
     value: ({ status, error }) => [STATUSES[status].label, error].filter(Boolean).join(': '),

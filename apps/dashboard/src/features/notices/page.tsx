@@ -25,7 +25,7 @@ function addressee({ audience, recipient_name, pickup_point_name }: SentNotice) 
 const COLUMNS: Column<SentNotice>[] = [
   { header: 'Notice', value: ({ title }) => title, minWidth: 220 },
   { header: 'To', value: addressee, width: 220 },
-  { header: 'Sent', kind: 'instant', value: (notice) => notice.created_at, width: 180 },
+  { header: 'Sent', kind: 'instant', value: (notice) => notice.created_at, width: 200 },
   {
     header: 'Read',
     value: (notice) => notice.read_count,

@@ -51,7 +51,7 @@ export const { useTexts } = defineCatalog('account', {
   fr: {
     title: 'Mon compte',
     mailNotices: 'Annonces par e-mail',
-    mailNoticesDetail: 'Pour les recevoir quand l’application est fermée',
+    mailNoticesDetail: 'Pour les recevoir quand l’app est fermée',
     changePassword: 'Changer le mot de passe',
     changePasswordDetail: 'Vous déconnecte de vos autres appareils',
     passwordChanged: 'Mot de passe modifié',
@@ -60,7 +60,7 @@ export const { useTexts } = defineCatalog('account', {
     downloading: 'Préparation de vos données…',
     downloadFailed: 'Le fichier n’a pas pu être enregistré',
     delete: 'Supprimer le compte',
-    deleteQuestion: 'Supprimer votre compte ?',
+    deleteQuestion: 'Supprimer votre compte ?',
     deleteGone:
       'Votre nom, votre e-mail et vos autres données personnelles sont supprimés. C’est irréversible.',
     deleteBaskets:
@@ -88,9 +88,9 @@ export const { useTexts } = defineCatalog('account', {
     deleteGone:
       'Dein Name, deine E-Mail-Adresse und deine übrigen persönlichen Daten werden gelöscht. Das lässt sich nicht rückgängig machen.',
     deleteBaskets:
-      'Deine kommenden Körbe werden abbestellt. Ein Korb, der schon gepackt wird, wird noch berechnet.',
+      'Deine kommenden Körbe werden storniert. Ein Korb, der schon gepackt wird, wird noch berechnet.',
     deleteOrders:
-      'Deine Daueraufträge enden. Bestellungen für spätere Tage werden storniert, wenn sie noch nicht gepackt sind.',
+      'Deine Dauerbestellungen enden. Bestellungen für spätere Tage werden storniert, wenn sie noch nicht gepackt sind.',
     deleteKept:
       'Die Kooperative behält die Summen und die ausgestellten Abrechnungen mit deinem Namen. Offene Beträge bleiben fällig.',
     deleteForGood: 'Endgültig löschen',

@@ -128,7 +128,7 @@ export const { t, useTexts } = defineCatalog('orders', {
     supplied: 'Fourni : {{supplied}} sur {{ordered}}',
     substitute: 'Remplace : {{name}}',
     duplicate: 'Dupliquer',
-    duplicateQuestion: 'Dupliquer cette commande ?',
+    duplicateQuestion: 'Dupliquer cette commande ?',
     confirmDuplicate: 'Oui, dupliquer',
     opensInPos: 'La copie s’ouvre dans Étal, où vous pouvez la modifier avant de commander.',
     replacesSaved: 'La copie s’ouvre dans Étal et remplacera votre commande enregistrée.',

@@ -26,7 +26,7 @@ export const { useTexts } = defineCatalog('profile', {
   fr: {
     pickupPoint: 'Point de retrait',
     pickupPointSaved: 'Point de retrait enregistré',
-    choosePoint: 'Choisissez votre lieu de retrait',
+    choosePoint: 'Choisissez votre point de retrait',
     noPoints: 'La coopérative n’a pas encore de point de retrait',
     movesBaskets: 'Le changement vaut pour tous les paniers qui ne sont pas encore clos.',
     keepsOrders: 'Les commandes déjà passées gardent leur point de retrait.',

@@ -134,7 +134,7 @@ export const { t, useTexts } = defineCatalog('routines', {
     awayChanged: 'Vos paniers ont changé. Vérifiez la liste et confirmez à nouveau.',
     planned: 'Prévues',
     removeAway: 'Retirer : {{range}}',
-    removeQuestion: 'Retirer cette absence ?',
+    removeQuestion: 'Retirer cette absence ?',
     removeDetail: 'Les paniers déjà annulés le restent. La coopérative peut les rétablir.',
     remove: 'Retirer',
     repeats: 'À chaque panier',
@@ -142,7 +142,7 @@ export const { t, useTexts } = defineCatalog('routines', {
     repeatsAbout:
       'Ils sont ajoutés au prix du jour dès qu’un panier devient modifiable. En arrêter un ne change pas le panier ouvert.',
     noRepeats: 'Rien ne se répète encore',
-    noRepeatsHint: 'Ajoutez un extra à votre prochain panier et cochez « À chaque panier ».',
+    noRepeatsHint: 'Ajoutez un extra à votre prochain panier et cochez « À chaque panier ».',
     notOnSale: 'Pas en vente actuellement',
     stop: 'Ne plus répéter {{name}}',
     reminders: 'Rappels',
@@ -159,13 +159,13 @@ export const { t, useTexts } = defineCatalog('routines', {
     createLink: 'Créer un lien',
     link: 'Votre lien',
     linkOnce:
-      'Il n’est affiché que maintenant. Dans Google Agenda, collez-le sous « À partir de l’URL ».',
+      'Il n’est affiché que maintenant. Dans Google Agenda, collez-le sous « À partir de l’URL ».',
     subscribe: 'Ouvrir dans l’agenda',
     noCalendarApp: 'Aucun agenda ne l’a ouvert. Copiez plutôt le lien.',
     linkActive: 'Votre lien est actif',
     replaceLink: 'Remplacer par un nouveau lien',
     revoke: 'Révoquer le lien',
-    endLinkQuestion: 'Désactiver votre lien actuel ?',
+    endLinkQuestion: 'Désactiver votre lien actuel ?',
     endLinkDetail: 'Les agendas qui l’utilisent ne seront plus mis à jour.',
   },
   de: {

@@ -83,7 +83,7 @@ export const { useTexts } = defineCatalog('standing', {
     pause: 'Suspendre',
     resume: 'Reprendre',
     end: 'Arrêter',
-    endQuestion: 'Arrêter cette commande récurrente ?',
+    endQuestion: 'Arrêter cette commande récurrente ?',
     placedStay: 'Les commandes déjà passées sont maintenues.',
     confirmEnd: 'Oui, arrêter',
     ended: 'Cette commande récurrente est arrêtée',

@@ -76,7 +76,7 @@ const es: typeof en = {
 const fr: typeof en = {
   greeting: 'Bonjour {{name}},',
   signature: 'Cet e-mail vous est envoyé par {{coop}}.',
-  openApp: 'Ouvrir l’application',
+  openApp: 'Ouvrir l’app',
   amount: '{{cents, money}}',
   invitation: {
     subject: 'Votre compte chez {{coop}}',

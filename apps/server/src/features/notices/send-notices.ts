@@ -8,7 +8,11 @@ import type { NoticeContent } from './kinds/index.ts';
 export type GeneratedNotice = NoticeContent & { recipient_id: string; audience: Role };
 
 /** These come with an e-mail of their own, which says more. */
-const MAILED_ANYWAY: NoticeContent['kind'][] = ['statement_issued', 'order_placed_for'];
+const MAILED_ANYWAY: NoticeContent['kind'][] = [
+  'statement_issued',
+  'order_placed_for',
+  'standing_placed',
+];
 
 /** Tells people what happened to their baskets and orders, by e-mail too where they asked for that. */
 export async function notify(context: Context, notices: readonly GeneratedNotice[]): Promise<void> {

@@ -1,7 +1,6 @@
 import type { Person, PersonChanges } from '@food-basket/api/staff';
 import type { Context } from '../../context.ts';
 import { wrongField } from '../../refusals.ts';
-import { endLinks } from '../accounts/password-links.ts';
 import { moveOpenBaskets } from '../baskets/move-baskets.ts';
 import { listPickupPoints } from '../calendar/pickup-points.ts';
 import { changeRole } from './change-role.ts';
@@ -41,11 +40,11 @@ export async function updatePerson(
   return getPerson(context, id);
 }
 
-/** A link that went to the old address must not open the account. */
+/** A link that went to the old address must not open the account. E-mail that waits goes to the new one. */
 async function changeEmail(context: Context, id: string, email: string) {
   const { tx } = context;
   if (await tx.selectFrom('account').select('id').where('email', '=', email).executeTakeFirst())
     throw emailTaken(email);
   await tx.updateTable('account').set({ email }).where('id', '=', id).execute();
-  await endLinks(context, [id]);
+  await tx.deleteFrom('password_link').where('account_id', '=', id).execute();
 }

@@ -35,8 +35,8 @@ export const actingForNotices = {
       body: 'La coopérative a annulé votre panier du {{date, day}}. Il ne vous sera pas facturé.',
     },
     de: {
-      title: 'Korb abbestellt',
-      body: 'Die Kooperative hat deinen Korb für {{date, day}} abbestellt. Er wird nicht berechnet.',
+      title: 'Korb storniert',
+      body: 'Die Kooperative hat deinen Korb für {{date, day}} storniert. Er wird nicht berechnet.',
     },
   }),
   basket_reinstated: noticeKind<Change>({
@@ -46,7 +46,7 @@ export const actingForNotices = {
     },
     es: {
       title: 'Cesta recuperada',
-      body: 'Tu cesta del {{date, day}} vuelve a estar en marcha. El total es de {{total, money}}.',
+      body: 'Tu cesta del {{date, day}} se ha recuperado. El total es de {{total, money}}.',
     },
     fr: {
       title: 'Panier rétabli',
@@ -63,8 +63,8 @@ export const actingForNotices = {
       body: 'The co-op placed your order for {{date, day}}. It comes to {{total, money}}.',
     },
     es: {
-      title: 'Pedido hecho en tu nombre',
-      body: 'La cooperativa ha hecho tu pedido para el {{date, day}}. El total es de {{total, money}}.',
+      title: 'Pedido realizado en tu nombre',
+      body: 'La cooperativa ha realizado tu pedido para el {{date, day}}. El total es de {{total, money}}.',
     },
     fr: {
       title: 'Commande passée pour vous',

@@ -8,7 +8,7 @@ export const pickupPointNotices = {
     },
     es: {
       title: 'Tu punto de recogida ha cambiado',
-      body: '{{from}} cierra, así que ahora recoges en {{to}}. Los pedidos ya hechos y las cestas en preparación siguen yendo a {{from}}. Puedes elegir otro punto de recogida en Perfil.',
+      body: '{{from}} cierra, así que ahora recoges en {{to}}. Los pedidos ya realizados y las cestas en preparación siguen yendo a {{from}}. Puedes elegir otro punto de recogida en Perfil.',
     },
     fr: {
       title: 'Votre point de retrait a changé',
@@ -26,7 +26,7 @@ export const pickupPointNotices = {
     },
     es: {
       title: 'Elige otro punto de recogida',
-      body: '{{from}} cierra. Elige otro punto de recogida en Perfil. Los pedidos ya hechos y las cestas en preparación siguen yendo a {{from}}.',
+      body: '{{from}} cierra. Elige otro punto de recogida en Perfil. Los pedidos ya realizados y las cestas en preparación siguen yendo a {{from}}.',
     },
     fr: {
       title: 'Choisissez un nouveau point de retrait',

@@ -83,8 +83,8 @@ export const planNotices = {
       title_one: 'Votre panier est rétabli',
       title: 'Vos paniers sont rétablis',
       body_one:
-        'Votre point de retrait est ouvert le {{dates, days}} : ce panier sera bien livré. Les suppléments sont à ajouter de nouveau.',
-      body: 'Votre point de retrait est ouvert les {{dates, days}} : ces paniers seront bien livrés. Les suppléments sont à ajouter de nouveau.',
+        'Votre point de retrait est ouvert le {{dates, days}} : ce panier sera bien livré. Les extras sont à ajouter de nouveau.',
+      body: 'Votre point de retrait est ouvert les {{dates, days}} : ces paniers seront bien livrés. Les extras sont à ajouter de nouveau.',
     },
     de: {
       title_one: 'Dein Korb kommt doch',
@@ -104,8 +104,8 @@ export const planNotices = {
       body: 'Tu cesta del {{date, day}} incluye ahora más de algo que habías añadido, y caben 10 de cada producto como máximo. Tus extras han bajado: {{changes, list}}. Solo pagas los que quedan.',
     },
     fr: {
-      title: 'Moins de suppléments dans votre panier',
-      body: 'Votre panier du {{date, day}} comprend désormais davantage d’un produit que vous aviez ajouté, dans la limite de 10 par produit. Vos suppléments ont baissé : {{changes, list}}. Vous ne payez que ceux qui restent.',
+      title: 'Moins d’extras dans votre panier',
+      body: 'Votre panier du {{date, day}} comprend désormais davantage d’un produit que vous aviez ajouté, dans la limite de 10 par produit. Vos extras ont baissé : {{changes, list}}. Vous ne payez que ceux qui restent.',
     },
     de: {
       title: 'Weniger Extras in deinem Korb',
@@ -123,7 +123,7 @@ export const planNotices = {
     },
     fr: {
       title: 'Pas de panier le {{date, day}}',
-      body: 'Votre formule ne comprend plus de panier le {{date, day}}. Ni le panier ni les suppléments que vous aviez ajoutés ne vous seront facturés.',
+      body: 'Votre formule ne comprend plus de panier le {{date, day}}. Ni le panier ni les extras que vous aviez ajoutés ne vous seront facturés.',
     },
     de: {
       title: 'Kein Korb am {{date, day}}',
