@@ -11,6 +11,7 @@ export * from './placing.ts';
 export * from './plans.ts';
 export * from './quantities.ts';
 export * from './search.ts';
+export * from './shortages.ts';
 export * from './standing-dates.ts';
 export * from './stock-level.ts';
 export * from './supply.ts';

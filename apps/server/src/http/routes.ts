@@ -12,9 +12,11 @@ import { calendarFeedRoutes } from '../features/calendar-feed/routes.ts';
 import { catalogRoutes } from '../features/catalog/routes.ts';
 import { closureRoutes } from '../features/closures/routes.ts';
 import { firstRunRoutes } from '../features/first-run/routes.ts';
+import { homeRoutes } from '../features/home/routes.ts';
 import { mailRoutes } from '../features/mail/routes.ts';
 import { noticeRoutes } from '../features/notices/routes.ts';
 import { orderRoutes } from '../features/orders/routes.ts';
+import { packingRoutes } from '../features/packing/routes.ts';
 import { myAccountRoutes } from '../features/people/my-account-routes.ts';
 import { peopleRoutes } from '../features/people/routes.ts';
 import { pickupPointRoutes } from '../features/pickup-points/routes.ts';
@@ -47,6 +49,8 @@ export const routes: Handlers<AllEndpoints> = {
   ...noticeRoutes,
   ...passwordRoutes,
   ...orderRoutes,
+  ...homeRoutes,
+  ...packingRoutes,
   ...peopleRoutes,
   ...recipeRoutes,
   ...securityRoutes,

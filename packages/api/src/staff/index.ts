@@ -8,9 +8,11 @@ import { staffCatalogEndpoints } from './catalog.ts';
 import { staffCategoryEndpoints } from './categories.ts';
 import { closureEndpoints } from './closures.ts';
 import { firstRunEndpoints } from './first-run.ts';
+import { homeEndpoints } from './home.ts';
 import { mailEndpoints } from './mail.ts';
 import { staffNoticeEndpoints } from './notices.ts';
 import { staffOrderEndpoints } from './orders.ts';
+import { packingEndpoints } from './packing.ts';
 import { staffPeopleEndpoints } from './people.ts';
 import { photoEndpoints } from './photos.ts';
 import { staffPickupPointEndpoints } from './pickup-points.ts';
@@ -18,6 +20,7 @@ import { plannerEndpoints } from './planner.ts';
 import { planEndpoints } from './plans.ts';
 import { staffRecipeEndpoints } from './recipes.ts';
 import { staffSettingsEndpoints } from './settings.ts';
+import { shortageEndpoints } from './shortages.ts';
 import { signInSecurityEndpoints } from './sign-in-security.ts';
 import { spreadsheetEndpoints } from './spreadsheets.ts';
 
@@ -30,10 +33,12 @@ export * from './catalog.ts';
 export * from './categories.ts';
 export * from './closures.ts';
 export * from './first-run.ts';
+export * from './home.ts';
 export * from './import-fields.ts';
 export * from './mail.ts';
 export * from './notices.ts';
 export * from './orders.ts';
+export * from './packing.ts';
 export * from './people.ts';
 export * from './photos.ts';
 export * from './pickup-points.ts';
@@ -41,6 +46,7 @@ export * from './planner.ts';
 export * from './plans.ts';
 export * from './recipes.ts';
 export * from './settings.ts';
+export * from './shortages.ts';
 export * from './spreadsheets.ts';
 
 /** The whole table, from which the routes, the dashboard's client and OpenAPI derive. */
@@ -62,6 +68,9 @@ export const allEndpoints = {
   ...staffCategoryEndpoints,
   ...staffNoticeEndpoints,
   ...staffOrderEndpoints,
+  ...homeEndpoints,
+  ...packingEndpoints,
+  ...shortageEndpoints,
   ...staffPeopleEndpoints,
   ...staffPickupPointEndpoints,
   ...staffSettingsEndpoints,

@@ -43,6 +43,8 @@ export const DEEDS: Record<Audited, string> = {
   reinstateBasket: 'Reinstated a basket',
   placeOrderFor: 'Placed an order',
   voidOrder: 'Voided an order',
+  setOrderProgress: 'Marked orders',
+  setShortage: 'Recorded a shortage',
 
   recordEntry: 'Recorded money',
   recordPayments: 'Recorded payments',

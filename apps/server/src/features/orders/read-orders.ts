@@ -1,6 +1,7 @@
 import type { List, Order, OrderDetail, OrderLine } from '@food-basket/api';
 import type { InferResult } from 'kysely';
 import type { Context } from '../../context.ts';
+import { chunks } from '../../db/bulk.ts';
 import { newestFirst } from '../../db/paging.ts';
 import { found } from '../../refusals.ts';
 import { toWallTime } from '../../time.ts';
@@ -30,7 +31,7 @@ export function selectOrders({ tx }: Context) {
 
 export type OrderRow = InferResult<ReturnType<typeof selectOrders>>[number];
 
-export function toOrder({ settings }: Context, { dated_at, ...row }: OrderRow): Order {
+export function toOrder<Row extends OrderRow>({ settings }: Context, { dated_at, ...row }: Row) {
   return { ...row, dated_local: toWallTime(dated_at, settings.time_zone) };
 }
 
@@ -44,16 +45,29 @@ export async function findOrder(
   return found(clientId && order?.client_id !== clientId ? undefined : order, 'order');
 }
 
-export async function orderLines({ tx }: Context, orderId: string): Promise<OrderLine[]> {
-  const lines = await tx
-    .selectFrom('order_line')
-    .leftJoin('product as substitute', 'substitute.id', 'substitute_id')
-    .select(['product_id', 'order_line.name', 'order_line.unit', 'qty', 'supplied_qty'])
-    .select(['unit_price_cents', 'note', ...SUBSTITUTE_COLUMNS])
-    .where('order_id', '=', orderId)
-    .orderBy('position')
-    .execute();
-  return lines.map((line) => withSubstitute(line, line.qty - line.supplied_qty));
+/** Each order's lines, by its id. */
+export async function linesOfOrders(
+  { tx }: Context,
+  orderIds: readonly string[],
+): Promise<Map<string, OrderLine[]>> {
+  const byOrder = new Map(orderIds.map((id): [string, OrderLine[]] => [id, []]));
+  for (const ids of chunks(orderIds)) {
+    const lines = await tx
+      .selectFrom('order_line')
+      .leftJoin('product as substitute', 'substitute.id', 'substitute_id')
+      .select(['order_id', 'product_id', 'order_line.name', 'order_line.unit', 'qty'])
+      .select(['supplied_qty', 'unit_price_cents', 'note', ...SUBSTITUTE_COLUMNS])
+      .where('order_id', 'in', ids)
+      .orderBy('position')
+      .execute();
+    for (const { order_id, ...line } of lines)
+      byOrder.get(order_id)?.push(withSubstitute(line, line.qty - line.supplied_qty));
+  }
+  return byOrder;
+}
+
+export async function orderLines(context: Context, orderId: string): Promise<OrderLine[]> {
+  return (await linesOfOrders(context, [orderId])).get(orderId) ?? [];
 }
 
 export async function getOrder(

@@ -78,6 +78,10 @@ const SPECIAL = {
     return { body: { code: new TOTP({ secret: key }).generate({ timestamp: +coop.now() }) } };
   },
   closeMonth: async (props) => ({ body: await props.openMonth() }),
+  setOrderProgress: () => ({ body: { progress: 'ready' } }),
+  setShortage: async (props) => ({
+    body: { cuts: [{ id: await props.id('basket'), missing_qty: 1 }] },
+  }),
   changeStock: () => ({ body: { delta: 3 } }),
   createClosure: async (props) => ({ body: { pickup_point_id: await props.id('pickupPoint') } }),
   orderCategories: async (props) => ({

@@ -4,12 +4,14 @@ import { orderNotices } from './orders.ts';
 import { pickupPointNotices } from './pickup-points.ts';
 import { planNotices } from './plans.ts';
 import { repeatNotices } from './repeats.ts';
+import { shortageNotices } from './shortages.ts';
 import { standingOrderNotices } from './standing-orders.ts';
 
 /** Stored notices name their kind, so a released kind keeps its name and its parameters. */
 export const noticeKinds = {
   ...actingForNotices,
   ...orderNotices,
+  ...shortageNotices,
   ...standingOrderNotices,
   ...repeatNotices,
   ...pickupPointNotices,

@@ -1,6 +1,24 @@
 import { noticeKind } from './kind.ts';
 
 export const orderNotices = {
+  order_ready: noticeKind<{ date: string; place: string }>({
+    en: {
+      title: 'Your order is ready',
+      body: 'Your order for {{date, day}} is ready to collect at {{place}}.',
+    },
+    es: {
+      title: 'Tu pedido está listo',
+      body: 'Tu pedido del {{date, day}} está listo para recoger en {{place}}.',
+    },
+    fr: {
+      title: 'Votre commande est prête',
+      body: 'Votre commande du {{date, day}} est prête à être retirée : {{place}}.',
+    },
+    de: {
+      title: 'Deine Bestellung ist bereit',
+      body: 'Deine Bestellung für {{date, day}} kann abgeholt werden: {{place}}.',
+    },
+  }),
   order_voided: noticeKind<{ date: string }>({
     en: {
       title: 'Order cancelled',
