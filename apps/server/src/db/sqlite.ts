@@ -1,9 +1,8 @@
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
-import { LRUCache } from 'lru-cache';
-import type { Database, Sql } from './database.ts';
+import type { Database } from './database.ts';
 import { lockFolder } from './folder-lock.ts';
+import { withKysely } from './sqlite-dialect.ts';
 import { createWriteQueue } from './sqlite-write-queue.ts';
 
 export function sqliteFile(dataDir: string): string {
@@ -49,41 +48,4 @@ function connect(file: string): Sqlite.Database {
   // A statement's undo log would otherwise spill into a temporary file.
   connection.pragma('temp_store = MEMORY');
   return connection;
-}
-
-export function withKysely(connection: Sqlite.Database): Sql {
-  const statements = new LRUCache<string, SqliteStatement>({
-    max: 500,
-    maxSize: 500_000,
-    sizeCalculation: (_statement, sql) => sql.length,
-    memoMethod: (sql) => withBooleans(connection.prepare(sql)),
-  });
-  const database = {
-    prepare: (sql: string) => statements.memo(sql),
-    close: () => connection.close(),
-  };
-  return new Kysely({ dialect: new SqliteDialect({ database }) });
-}
-
-/** SQLite keeps booleans as 0 and 1. Queries see true and false, as on PostgreSQL. */
-function withBooleans(statement: Sqlite.Statement): SqliteStatement {
-  const booleanColumns = statement.reader
-    ? statement
-        .columns()
-        .filter((column) => column.type?.toLowerCase() === 'boolean')
-        .map((column) => column.name)
-    : [];
-  const bind = (values: readonly unknown[]) =>
-    values.map((value) => (typeof value === 'boolean' ? Number(value) : value));
-  const convert = (found: unknown) => {
-    const row = found as Record<string, unknown>;
-    for (const name of booleanColumns) if (row[name] !== null) row[name] = row[name] === 1;
-    return row;
-  };
-  return {
-    reader: statement.reader,
-    run: (values) => statement.run(bind(values)),
-    all: (values) => statement.all(bind(values)).map(convert),
-    iterate: (values) => Iterator.from(statement.iterate(bind(values))).map(convert),
-  };
 }

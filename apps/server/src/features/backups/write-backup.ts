@@ -6,7 +6,8 @@ import { createGzip } from 'node:zlib';
 import Sqlite from 'better-sqlite3';
 import type { Sql } from '../../db/database.ts';
 import { appliedMigrations, applyMigrations } from '../../db/migrate.ts';
-import { sqliteFile, withKysely } from '../../db/sqlite.ts';
+import { sqliteFile } from '../../db/sqlite.ts';
+import { withKysely } from '../../db/sqlite-dialect.ts';
 import type { Services } from '../../services.ts';
 import { copyTables, tablesOf } from './copy-tables.ts';
 
