@@ -4,6 +4,9 @@ import { constants } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { condaPrograms } from './conda.js';
 
+/** Under load V8 would let its space for new objects grow to 128 MB, and be no faster for it. */
+const MEMORY_FLAG = '--max-semi-space-size=8';
+
 /**
  * Argon2 came to node:crypto in 24.7.
  * @param {string} version
@@ -19,6 +22,10 @@ export function isNewEnough(version) {
  */
 export async function launch(entry) {
   if (!isNewEnough(process.versions.node)) return relaunch();
+  if (!process.execArgv.includes(MEMORY_FLAG) && process.platform !== 'win32') {
+    const { execPath, execArgv, argv } = process;
+    process.execve?.(execPath, [execPath, MEMORY_FLAG, ...execArgv, ...argv.slice(1)], process.env);
+  }
   process.env.PATH = `${dirname(process.execPath)}${delimiter}${process.env.PATH}`;
   // A launcher that is killed outright must not leave a server behind.
   process.once('disconnect', () => process.kill(process.pid, 'SIGTERM'));
@@ -35,7 +42,7 @@ function relaunch() {
     );
     process.exit(1);
   }
-  const child = spawn(join(programs, 'node'), process.argv.slice(1), {
+  const child = spawn(join(programs, 'node'), [MEMORY_FLAG, ...process.argv.slice(1)], {
     stdio: ['inherit', 'inherit', 'inherit', 'ipc'],
   });
   for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
