@@ -133,7 +133,7 @@ export function up(tx: Sql) {
       unique (member_id, delivery_date)
     );
     create index basket_by_date on basket (delivery_date, pickup_point_id);
-    create index basket_by_status on basket (status, edit_cutoff);
+    create index basket_by_status on basket (status, member_id, edit_cutoff);
 
     create table basket_line (
       basket_id text not null references basket (id) on delete cascade,

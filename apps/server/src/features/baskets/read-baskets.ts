@@ -1,13 +1,15 @@
 import type { Basket, BasketDetail, BasketLine } from '@food-basket/api';
-import { basketTotals, cancellableUntil, OPEN_STATUSES } from '@food-basket/rules';
+import { basketTotals, cancellableUntil } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
+import type { Sql } from '../../db/database.ts';
+import { prepared } from '../../db/prepared.ts';
 import { found } from '../../refusals.ts';
 import { byName } from '../../texts/by-name.ts';
 import { toWallTime } from '../../time.ts';
 import { withAllergens } from '../catalog/products.ts';
 import { SUBSTITUTE_COLUMNS, withSubstitute } from '../catalog/substitutes.ts';
 
-function basketsOf({ tx }: Context, memberId: string) {
+function basketsOf(tx: Sql, memberId: string) {
   return tx
     .selectFrom('basket')
     .leftJoin('pickup_point', 'pickup_point.id', 'basket.pickup_point_id')
@@ -16,32 +18,22 @@ function basketsOf({ tx }: Context, memberId: string) {
     .where('member_id', '=', memberId);
 }
 
+const selectBasket = prepared((tx, { memberId, id }: { memberId: string; id: string }) =>
+  basketsOf(tx, memberId).where('basket.id', '=', id),
+);
+
+const selectUpcoming = prepared((tx, { memberId, today }: { memberId: string; today: string }) =>
+  basketsOf(tx, memberId).where('delivery_date', '>=', today).orderBy('delivery_date'),
+);
+
 export type BasketRow = Awaited<ReturnType<typeof findBasket>>;
 
-export async function findBasket(context: Context, memberId: string, id: string) {
-  return found(
-    await basketsOf(context, memberId).where('basket.id', '=', id).executeTakeFirst(),
-    'basket',
-  );
+export async function findBasket({ tx }: Context, memberId: string, id: string) {
+  return found((await selectBasket(tx, { memberId, id }))[0], 'basket');
 }
 
-function upcomingRows(context: Context, memberId: string) {
-  return basketsOf(context, memberId)
-    .where('delivery_date', '>=', context.today)
-    .orderBy('delivery_date')
-    .execute();
-}
-
-/** Whether a cutoff has passed since the member's baskets were last settled. */
-export async function isDue({ tx, now }: Context, memberId: string): Promise<boolean> {
-  const due = await tx
-    .selectFrom('basket')
-    .select('id')
-    .where('member_id', '=', memberId)
-    .where('status', 'in', OPEN_STATUSES)
-    .where('edit_cutoff', '<=', now)
-    .executeTakeFirst();
-  return due !== undefined;
+function upcomingRows({ tx, today }: Context, memberId: string) {
+  return selectUpcoming(tx, { memberId, today });
 }
 
 function toBasket({ settings }: Context, row: BasketRow, upcoming: BasketRow[]): Basket {
@@ -74,13 +66,16 @@ export async function getBasket(
   memberId: string,
   id: string,
 ): Promise<BasketDetail> {
-  const row = await findBasket(context, memberId, id);
-  const upcoming = row.status === 'cancellable' ? await upcomingRows(context, memberId) : [];
-  return { ...toBasket(context, row, upcoming), lines: await basketLines(context, id) };
+  return withLines(context, await findBasket(context, memberId, id));
 }
 
-async function basketLines({ tx }: Context, id: string): Promise<BasketLine[]> {
-  const lines = await tx
+export async function withLines(context: Context, row: BasketRow): Promise<BasketDetail> {
+  const upcoming = row.status === 'cancellable' ? await upcomingRows(context, row.member_id) : [];
+  return { ...toBasket(context, row, upcoming), lines: await basketLines(context, row.id) };
+}
+
+const selectLines = prepared((tx, { id }: { id: string }) =>
+  tx
     .selectFrom('basket_line')
     .innerJoin('product', 'product.id', 'product_id')
     .leftJoin('product as substitute', 'substitute.id', 'substitute_id')
@@ -90,8 +85,11 @@ async function basketLines({ tx }: Context, id: string): Promise<BasketLine[]> {
     .select((eb) =>
       eb.fn.coalesce('unit_price_cents', 'product.price_cents').as('unit_price_cents'),
     )
-    .where('basket_id', '=', id)
-    .execute();
+    .where('basket_id', '=', id),
+);
+
+async function basketLines({ tx }: Context, id: string): Promise<BasketLine[]> {
+  const lines = await selectLines(tx, { id });
   return lines.sort(byName).map(({ missing_default_qty, missing_added_qty, ...line }) => {
     const missing = missing_default_qty + missing_added_qty;
     return {

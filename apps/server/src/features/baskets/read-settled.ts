@@ -3,8 +3,7 @@ import { isOpen } from '@food-basket/rules';
 import { type Context, read, write } from '../../context.ts';
 import type { Services } from '../../services.ts';
 import { addTime, MINUTE_MS } from '../../time.ts';
-import { isDue } from './read-baskets.ts';
-import { settleMembers } from './settle.ts';
+import { membersDue, settleMembers } from './settle.ts';
 
 /** Reads a member's baskets as they are now. It writes only when a cutoff has just passed. */
 export function readSettled<T>(
@@ -13,7 +12,7 @@ export function readSettled<T>(
   work: (context: Context) => Promise<T>,
 ): Promise<T> {
   return read(services, async (context) => {
-    if (!(await isDue(context, memberId))) return work(context);
+    if ((await membersDue(context, [memberId])).length === 0) return work(context);
     return write(
       services,
       async (writing) => {

@@ -2,11 +2,12 @@ import { type BasketDetail, type BasketExtras, Refusal } from '@food-basket/api'
 import { extrasTotal, MAX_UNITS, roomForExtras, soldExtras, withExtras } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { insertAll } from '../../db/bulk.ts';
+import { prepared } from '../../db/prepared.ts';
 import { movementsBetween, moveStock } from '../stock/ledger.ts';
 import { takeShelf } from '../stock/shelf.ts';
-import { findBasket, getBasket } from './read-baskets.ts';
+import { findBasket, withLines } from './read-baskets.ts';
 import { markRepeats } from './repeats.ts';
-import { settleMembers } from './settle.ts';
+import { settleThoseDue } from './settle.ts';
 
 const NO_LINE = {
   default_qty: 0,
@@ -20,6 +21,18 @@ const NO_LINE = {
   substitute_price_cents: null,
   substitute_tax_rate: null,
 };
+
+const selectLines = prepared((tx, { id }: { id: string }) =>
+  tx.selectFrom('basket_line').selectAll().where('basket_id', '=', id),
+);
+
+const deleteLines = prepared((tx, { id, productIds }: { id: string; productIds: string[] }) =>
+  tx.deleteFrom('basket_line').where('basket_id', '=', id).where('product_id', 'in', productIds),
+);
+
+const storeTotal = prepared((tx, { id, extras_cents }: { id: string; extras_cents: number }) =>
+  tx.updateTable('basket').set({ extras_cents }).where('id', '=', id),
+);
 
 /** Sets the extras of a member's editable basket, and which of them repeat. */
 export async function saveBasket(
@@ -41,16 +54,12 @@ async function setExtras(
   { lines, expected_prices }: BasketExtras,
 ): Promise<BasketDetail> {
   const { tx } = context;
-  await settleMembers(context, [memberId]);
+  await settleThoseDue(context, [memberId]);
   const basket = await findBasket(context, memberId, id);
   if (basket.status !== 'editable')
     throw new Refusal('not_editable', 'This basket cannot be changed');
 
-  const storedLines = await tx
-    .selectFrom('basket_line')
-    .selectAll()
-    .where('basket_id', '=', id)
-    .execute();
+  const storedLines = await selectLines(tx, { id });
   const stored = new Map(storedLines.map((line) => [line.product_id, line]));
   const changes = lines
     .map(({ product_id, added_qty }) => {
@@ -58,7 +67,7 @@ async function setExtras(
       return { product_id, added_qty, before, qty: added_qty - before.added_qty };
     })
     .filter((change) => change.qty !== 0);
-  if (changes.length === 0) return getBasket(context, memberId, id);
+  if (changes.length === 0) return withLines(context, basket);
 
   const tooMany = changes.filter(
     (change) => change.added_qty > roomForExtras(change.before.default_qty),
@@ -85,11 +94,7 @@ async function setExtras(
     };
   });
   const changedIds = changes.map((change) => change.product_id);
-  await tx
-    .deleteFrom('basket_line')
-    .where('basket_id', '=', id)
-    .where('product_id', 'in', changedIds)
-    .execute();
+  await deleteLines(tx, { id, productIds: changedIds });
   await insertAll(
     tx,
     'basket_line',
@@ -109,6 +114,6 @@ async function setExtras(
     ...storedLines.filter((line) => !changedIds.includes(line.product_id)),
     ...changedLines,
   ]);
-  await tx.updateTable('basket').set({ extras_cents }).where('id', '=', id).execute();
-  return getBasket(context, memberId, id);
+  await storeTotal(tx, { id, extras_cents });
+  return withLines(context, { ...basket, extras_cents });
 }

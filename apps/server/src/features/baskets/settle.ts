@@ -1,6 +1,8 @@
 import { monthOf, OPEN_STATUSES, settleBaskets } from '@food-basket/rules';
 import { type Context, read, write } from '../../context.ts';
 import { chunks } from '../../db/bulk.ts';
+import type { Sql } from '../../db/database.ts';
+import { prepared } from '../../db/prepared.ts';
 import type { Services } from '../../services.ts';
 import { addRepeats } from './add-repeats.ts';
 
@@ -58,28 +60,31 @@ export async function settleMembers(context: Context, memberIds: readonly string
 }
 
 /** The members who have a basket whose cutoff has passed since it was last settled. */
-async function membersDue({ tx, now }: Context): Promise<string[]> {
-  const rows = await tx
+function dueAt(tx: Sql, now: string) {
+  return tx
     .selectFrom('basket')
     .select('member_id')
     .distinct()
     .where('status', 'in', OPEN_STATUSES)
-    .where('edit_cutoff', '<=', now)
-    .execute();
+    .where('edit_cutoff', '<=', now);
+}
+
+const selectDueAmong = prepared((tx, { ids, now }: { ids: string[]; now: string }) =>
+  dueAt(tx, now).where('member_id', 'in', ids),
+);
+
+export async function membersDue({ tx, now }: Context, among?: string[]): Promise<string[]> {
+  const rows = await (among ? selectDueAmong(tx, { ids: among, now }) : dueAt(tx, now).execute());
   return rows.map((row) => row.member_id);
 }
 
-/** Enough before a change to many members' baskets, since only a cutoff unsettles them by itself. */
+/** Enough before a change to baskets, since only a cutoff unsettles them by itself. */
 export async function settleThoseDue(
   context: Context,
   memberIds: readonly string[],
 ): Promise<void> {
-  if (memberIds.length === 0) return;
-  const due = new Set(await membersDue(context));
-  await settleMembers(
-    context,
-    memberIds.filter((id) => due.has(id)),
-  );
+  for (const members of chunks(memberIds))
+    await settleMembers(context, await membersDue(context, members));
 }
 
 /** Settles everyone, inside a staff action that reads or changes many members' baskets. */
