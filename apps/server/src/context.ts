@@ -18,6 +18,8 @@ export interface Context {
   /** The address that links are built from, never a request's Host header. */
   publicUrl: string;
   sendsMail: boolean;
+  /** No notice is sent about what this work does, as for an import. */
+  tellsNobody?: true;
 }
 
 type Work<T> = (context: Context) => Promise<T>;

@@ -12,7 +12,8 @@ function toCell(value: SheetValue, kind: SheetColumn['kind']) {
   if (typeof value === 'number') return kind === 'money' ? value / 100 : value;
   // A workbook's dates have no zone, so UTC carries the wall time unchanged.
   if (kind === 'date' || kind === 'time') return new Date(kind === 'time' ? `${value}Z` : value);
-  return keepApostrophes(value);
+  // In a workbook, _x0041_ would stand for the letter A.
+  return keepApostrophes(value).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
 }
 
 /** Amounts and dates are typed as such, so they add up and sort in any locale. */
@@ -21,7 +22,17 @@ export function toXlsx({ columns, rows }: Sheet, title: string): Promise<Uint8Ar
   const measured = [headers, ...rows.slice(0, MEASURED_ROWS)];
   const widthOf = (index: number) =>
     Math.min(WIDEST, 3 + Math.max(...measured.map((row) => String(row[index] ?? '').length)));
-  const bold = { style: { font: { bold: true } } };
+  const values = rows.map((row) => row.map((value, index) => toCell(value, columns[index]?.kind)));
+  const cells = new Map<string, object>(
+    headers.map((value, index) => [`0,${index}`, { value, style: { font: { bold: true } } }]),
+  );
+  for (const [row, line] of values.entries()) {
+    for (const [column, text] of line.entries()) {
+      // The library would write a plain "#N/A" as an error.
+      if (typeof text === 'string' && text.startsWith('#'))
+        cells.set(`${row + 1},${column}`, { richText: [{ text }] });
+    }
+  }
   return writeXlsx({
     sheets: [
       {
@@ -30,11 +41,8 @@ export function toXlsx({ columns, rows }: Sheet, title: string): Promise<Uint8Ar
           width: widthOf(index),
           ...(kind && { numFmt: FORMATS[kind] }),
         })),
-        rows: [
-          headers,
-          ...rows.map((row) => row.map((value, index) => toCell(value, columns[index]?.kind))),
-        ],
-        cells: new Map(headers.map((value, index) => [`0,${index}`, { value, ...bold }])),
+        rows: [headers, ...values],
+        cells,
         freezePane: { rows: 1 },
       },
     ],

@@ -39,7 +39,9 @@ export function runInWorker<Name extends TaskName>(
   const workerData: WorkerInput = { name, input, config, now: clock() };
   return new Promise<TaskNamed<Name>['result']>((resolve, reject) => {
     const resourceLimits = { maxOldGenerationSizeMb: limits?.megabytes };
-    const worker = new Worker(paths.worker, { workerData, resourceLimits });
+    const worker = new Worker(paths.worker, { workerData, resourceLimits, stderr: true });
+    // What a library prints about an odd file would break the log's JSON lines.
+    worker.stderr.resume();
     const giveUp = () => {
       reject(
         Object.assign(new Error(`The ${name} task took too long`), { code: 'ERR_WORKER_TIMEOUT' }),

@@ -16,7 +16,8 @@ const MAILED_ANYWAY: NoticeContent['kind'][] = [
 
 /** Tells people what happened to their baskets and orders, by e-mail too where they asked for that. */
 export async function notify(context: Context, notices: readonly GeneratedNotice[]): Promise<void> {
-  const { tx, now } = context;
+  const { tx, now, tellsNobody } = context;
+  if (tellsNobody) return;
   const rows = notices.map((notice) => ({
     ...notice,
     id: newId(),

@@ -1,14 +1,17 @@
 import { Refusal } from '@food-basket/api';
 import { IMPORT_LIMITS } from '@food-basket/api/staff';
-import { oneLine, quoted, textOf } from './cells/cell.ts';
+import { type Cell, oneLine, quoted, textOf } from './cells/cell.ts';
 import { filledCells, type Grid, type Line, pastLimit } from './files/grid.ts';
 import { notASpreadsheet } from './files/read-file.ts';
 
 export interface Table {
   grid: Grid;
+  /** Row 0, with empty cells, for a list that has none. */
   header: Line;
   lines: Line[];
 }
+
+const textsOf = ({ cells }: Line) => cells.map(textOf).join('\n').trimEnd().toLowerCase();
 
 type IsKnown = (header: string) => boolean;
 
@@ -30,6 +33,14 @@ function findHeader(grid: Grid, isKnown: IsKnown) {
   return lines.find((line) => line.width > widest / 2);
 }
 
+const isValue = (cell?: Cell) => /^\P{L}*\d\P{L}*$|\S@\S/u.test(textOf(cell).slice(0, 100));
+
+/** A header has words above the next row's numbers and e-mail addresses. */
+function isRecord(first: Line, next = first): boolean {
+  const above = first.cells.filter((cell, index) => textOf(cell) && isValue(next.cells[index]));
+  return above.length > 0 && above.every(isValue);
+}
+
 /** Finds the list in a file: its sheet or separator, its header, and the rows below. */
 export function findTable(grids: Grid[], sheet: string | undefined, isKnown: IsKnown): Table {
   const offered = sheet
@@ -41,9 +52,16 @@ export function findTable(grids: Grid[], sheet: string | undefined, isKnown: IsK
     offered.flatMap((grid) => findHeader(grid, isKnown) ?? []),
     ({ known, width }) => known * 1000 + width,
   );
-  const [header, ...lines] = found?.grid.readAll().filter(({ row }) => row >= found.row) ?? [];
-  if (!found || !header) throw new Refusal('invalid', 'The file is empty');
-  if (header.cells.some((cell) => /[^\P{Cc}\n]/u.test(textOf(cell)))) throw notASpreadsheet();
+  const all = found?.grid.readAll().filter(({ row }) => row >= found.row) ?? [];
+  const [first, second] = all;
+  if (!found || !first) throw new Refusal('invalid', 'The file is empty');
+  if (first.cells.some((cell) => /[^\P{Cc}\n]/u.test(textOf(cell)))) throw notASpreadsheet();
+
+  const hasHeader = found.known >= 2 || !isRecord(first, second);
+  const header = hasHeader ? first : { row: 0, cells: first.cells.map(() => '') };
+  // A list that was laid out for printing repeats its header on each page.
+  const headerTexts = textsOf(header);
+  const lines = all.filter((line) => textsOf(line) !== headerTexts);
   if (lines.length > IMPORT_LIMITS.rows) throw pastLimit('rows');
   return { grid: found.grid, header, lines };
 }

@@ -10,7 +10,7 @@ export type Source = Column | { fixed: string };
 /** `Price (€)` is the price, but `Price (net)` is for the person to decide. */
 export function headerKey(title: string): string {
   const [, name = title, unit = ''] =
-    /^(.{1,60}?)(?: in)?[ _([]+([^ _([\])]+)[\])]?$/.exec(title) ?? [];
+    /^(.{1,60}?)(?: [ie]n)?[ _([]+([^ _([\])]+)[\])]?$/.exec(title) ?? [];
   return wordKey(unit && currencyOf(unit) === unit ? name : title);
 }
 

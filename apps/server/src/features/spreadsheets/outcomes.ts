@@ -1,11 +1,13 @@
 import type { ImportCounts, RowOutcome } from '@food-basket/api/staff';
 import { oneLine, tidy } from './cells/cell.ts';
+import type { Row } from './read-rows.ts';
 
 /** A record as the preview shows it, by field. */
 export type Shown = Record<string, string>;
 
 /** Collects what happens to each row. */
-export function createOutcomes() {
+export function createOutcomes(read: Pick<Row<never>, 'row' | 'doubts'>[]) {
+  const doubts = new Map(read.map((each) => [each.row, each.doubts]));
   const rows: RowOutcome[] = [];
   const counts: ImportCounts = { added: 0, changed: 0, unchanged: 0, refused: 0 };
   const firstRows = new Map<string, number>();
@@ -13,6 +15,14 @@ export function createOutcomes() {
   function record(outcome: RowOutcome['outcome'], row: number, label: string, details: string[]) {
     counts[outcome] += 1;
     rows.push({ row, outcome, label, details });
+  }
+
+  const refuse = (row: number, label: string, faults: string[]) =>
+    record('refused', row, label, [...(doubts.get(row) ?? []), ...faults]);
+
+  function accept(outcome: 'added' | 'changed', row: number, label: string, details: string[]) {
+    if (doubts.get(row)?.length) refuse(row, label, []);
+    else record(outcome, row, label, details);
   }
 
   return {
@@ -24,12 +34,12 @@ export function createOutcomes() {
       if (!first) firstRows.set(key, row);
       return first ? [`It repeats row ${first}.`] : [];
     },
-    refuse: (row: number, label: string, faults: string[]) => record('refused', row, label, faults),
+    refuse,
     add(row: number, label: string, shown: Shown, fields: string[]) {
       const values = Object.entries(shown).filter(
         ([field, value]) => fields.includes(field) && value && value !== label,
       );
-      record(
+      accept(
         'added',
         row,
         label,
@@ -41,7 +51,7 @@ export function createOutcomes() {
       const changes = Object.keys(after)
         .filter((field) => before[field] !== after[field])
         .map((field) => `${field}: ${before[field] || '(empty)'} → ${after[field] || '(empty)'}`);
-      if (changes.length > 0) record('changed', row, label, changes);
+      if (changes.length > 0) accept('changed', row, label, changes);
       else counts.unchanged += 1;
       return changes.length > 0;
     },

@@ -4,9 +4,8 @@ import { newId } from '../../db/ids.ts';
 import type { Services } from '../../services.ts';
 import type { Progress } from '../../worker/tasks.ts';
 import { digest } from '../accounts/secrets.ts';
-import { quoted, textOf } from './cells/cell.ts';
+import { quoted } from './cells/cell.ts';
 import { wordKey } from './cells/words.ts';
-import type { Line } from './files/grid.ts';
 import { readFile } from './files/read-file.ts';
 import { columnsOf, findTable } from './find-table.ts';
 import type { Importer } from './importer.ts';
@@ -29,8 +28,6 @@ export interface ImportPlan<Changes = ProductChanges | PeopleChanges> {
   changes?: Changes;
 }
 
-const textsOf = ({ cells }: Line) => cells.map(textOf).join('\n');
-
 async function planWith<Values, Changes>(
   importer: Importer<Values, Changes>,
   services: Services,
@@ -40,14 +37,11 @@ async function planWith<Values, Changes>(
   const fields = fieldsOf(options.kind);
   const chosen = new Set(fields.map((field) => wordKey(options[`map.${field}`] ?? '')));
   const grids = await readFile(file);
-  const found = findTable(
+  const table = findTable(
     grids,
     options.sheet,
     (title) => importer.headers.has(headerKey(title)) || chosen.has(wordKey(title)),
   );
-  // A list that was laid out for printing repeats its header on each page.
-  const headerTexts = textsOf(found.header);
-  const table = { ...found, lines: found.lines.filter((line) => textsOf(line) !== headerTexts) };
   const columns = columnsOf(table);
   const { sources, problems } = matchColumns(columns, fields, importer.headers, options);
 
@@ -66,7 +60,7 @@ async function planWith<Values, Changes>(
   problems.push(...fixedProblems);
 
   const mark = newId();
-  const outcomes = createOutcomes();
+  const outcomes = createOutcomes(rows);
   const plan =
     problems.length > 0
       ? undefined
@@ -84,6 +78,8 @@ async function planWith<Values, Changes>(
   const notes = [
     sheets.length > 1 &&
       `Only the sheet ${quoted(table.grid.sheet)} is read, of ${listed(sheets)}.`,
+    table.grid.encoding === 'Windows-1252' &&
+      'The file is read as Western European text. If letters look wrong, save it as CSV UTF-8.',
     table.header.row > 1 &&
       `The header is row ${table.header.row}. What lies above it is left out.`,
     plan && unused.length > 0 && `Columns that are left out: ${listed(unused)}.`,

@@ -4,7 +4,7 @@ import type { Line } from './files/grid.ts';
 import { letterOf, type Table } from './find-table.ts';
 import type { Source } from './match-columns.ts';
 
-export type Readers<Values> = { [Field in keyof Values]-?: Reader<NonNullable<Values[Field]>> };
+export type Readers<Values> = { [Field in keyof Values]: Reader<Values[Field] | undefined> };
 
 /** An empty cell gives no value, and neither does one that could not be read. */
 export interface Row<Values> {
@@ -12,23 +12,30 @@ export interface Row<Values> {
   values: Partial<Values>;
   unread: (keyof Values)[];
   faults: string[];
+  /** Faults only if the row changes something, so that whatever is stored can be exported and read again. */
+  doubts: string[];
 }
 
 const SPREADSHEET_ERROR = /^(#(N\/A|NV|[A-Z¡¿/0]+[!?])|#{3,}|Err:\d{3})$/;
+const DITTO = /^(["“”„〃]|'')$/;
 
 function damageTo(text: string): Unreadable | undefined {
   if (SPREADSHEET_ERROR.test(text)) return new Unreadable('is a spreadsheet’s error, not a value');
   if (/[\ufffd]|[^\P{Cc}\n]/u.test(text))
     return new Unreadable('holds a damaged character. Type it again');
+  if (DITTO.test(text)) return new Unreadable('is a ditto mark. Write the value out');
   return undefined;
 }
+
+const mayHoldDecimalComma = (row: string) => /\d,\d\d?\b/.test(row) && !/\d\.\d/.test(row);
 
 /** In text, a separator inside a value (2,40 in a file of commas) pushes the rest of its row along. */
 function overflows({ grid, header, lines }: Table): (line: Line) => boolean {
   if (!grid.separator) return () => false;
   const width = header.cells.length;
   const allEndInSeparator =
-    lines.length > 1 && lines.every(({ cells }) => cells.length === width + 1);
+    lines.every(({ cells }) => cells.length === width + 1) &&
+    !(grid.separator === ',' && lines.every(({ cells }) => mayHoldDecimalComma(cells.join())));
   return ({ cells }) => cells.length > width && !(allEndInSeparator && cells[width] === '');
 }
 
@@ -39,7 +46,7 @@ export function readRows<Values>(
   onField: (done: number, total: number) => void,
 ): { rows: Row<Values>[]; problems: string[] } {
   const rows = table.lines.map(
-    ({ row }): Row<Values> => ({ row, values: {}, unread: [], faults: [] }),
+    ({ row }): Row<Values> => ({ row, values: {}, unread: [], faults: [], doubts: [] }),
   );
   const problems: string[] = [];
 
@@ -52,22 +59,25 @@ export function readRows<Values>(
     const values = new Map(
       [...new Set(cells)]
         .filter(Boolean)
-        .map((cell) => [cell, damageTo(textOf(cell)) ?? read(cell)]),
+        .map((cell) => [cell, { value: read(cell), damage: damageTo(textOf(cell)) }]),
     );
 
     for (const [index, row] of rows.entries()) {
-      const value = values.get(cells[index] ?? '');
-      if (!(value instanceof Unreadable)) {
-        if (value !== undefined) row.values[field] = value;
-        continue;
-      }
-      const fault = `${quoted(textOf(cells[index]))} ${value.reason}.`;
+      const { value, damage } = values.get(cells[index] ?? '') ?? {};
+      const isUnread = value instanceof Unreadable;
+      if (isUnread) row.unread.push(field);
+      else if (value !== undefined) row.values[field] = value;
+
+      const cause = damage ?? (isUnread && value);
+      if (!cause) continue;
+      const fault = `${quoted(textOf(cells[index]))} ${cause.reason}.`;
       if ('fixed' in source) {
         problems.push(`The fixed ${name} ${fault}`);
         break;
       }
-      row.unread.push(field);
-      row.faults.push(`${name} (cell ${letterOf(source.index)}${row.row}): ${fault}`);
+      (isUnread ? row.faults : row.doubts).push(
+        `${name} (cell ${letterOf(source.index)}${row.row}): ${fault}`,
+      );
     }
     onField(done + 1, sources.size);
   }

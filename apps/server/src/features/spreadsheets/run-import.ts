@@ -9,8 +9,8 @@ import type { Context } from '../../context.ts';
 import { codeOf } from '../../faults.ts';
 import type { Services } from '../../services.ts';
 import { runInWorker } from '../../worker/run-in-worker.ts';
-import { generateAllBaskets } from '../plans/generate.ts';
-import { storePeople } from './people/store.ts';
+import type { Progress } from '../../worker/tasks.ts';
+import { makeBaskets, storePeople } from './people/store.ts';
 import type { ImportInput, ImportPlan } from './plan-import.ts';
 import { storeProducts } from './products/store.ts';
 import { changedMeanwhile, inSteps, stockMoved } from './storing.ts';
@@ -18,10 +18,16 @@ import { changedMeanwhile, inSteps, stockMoved } from './storing.ts';
 export type Report = (progress: ImportProgress) => void;
 type Write = (work: (context: Context) => Promise<ImportCounts>) => Promise<ImportCounts>;
 
-const WORKER_LIMITS = { seconds: 60, megabytes: 768 };
+// The workbook reader can loop for ever on a damaged file.
+const WORKER_LIMITS = { seconds: 30, megabytes: 768 };
 const REFUSALS_SHOWN = 50;
 
 let lastReading: Promise<unknown> = Promise.resolve();
+
+const progressOf =
+  (step: ImportProgress['step'], report: Report): Progress =>
+  (done, total) =>
+    report({ step, percent: Math.floor((100 * done) / total) });
 
 export function requireSize(bytes: number): void {
   if (bytes > IMPORT_LIMITS.bytes)
@@ -35,13 +41,15 @@ export function prepareImport(
   report: Report,
 ): Promise<ImportPlan> {
   report({ step: 'reading', percent: 0 });
-  const onProgress = (done: number, total: number) =>
-    report({ step: 'checking', percent: Math.floor((100 * done) / total) });
+  const onProgress = progressOf('checking', report);
   const reading = lastReading
     .then(() => runInWorker(services, 'planImport', input, onProgress, WORKER_LIMITS))
     .catch((error) => {
       if (!/^ERR_WORKER_(OUT_OF_MEMORY|TIMEOUT)$/.test(codeOf(error))) throw error;
-      throw new Refusal('too_large', 'The file is too much to read. Save just the list, as CSV.');
+      throw new Refusal(
+        'too_large',
+        'The file is damaged, or too much to read. Save just the list, as CSV.',
+      );
     });
   lastReading = reading.then(
     () => {},
@@ -91,22 +99,17 @@ export async function applyImport(
     if (!changes) throw refusalOf(preview);
 
     const total = Object.values(changes).filter(Array.isArray).flat().length;
-    let stored = 0;
-    const steps = inSteps((count) => {
-      stored += count;
-      report({ step: 'storing', percent: Math.floor((100 * stored) / total) });
-    });
     if (total === 0) return preview.counts;
+    const steps = inSteps(total, progressOf('storing', report));
     await (changes.kind === 'products'
       ? storeProducts(context, changes, steps)
       : storePeople(context, changes, steps));
     return preview.counts;
   });
 
-  if (changes?.kind === 'people' && changes.memberships.length > 0) {
-    await generateAllBaskets(services, (done, total) =>
-      report({ step: 'baskets', percent: Math.floor((100 * done) / total) }),
-    );
+  if (changes?.kind === 'people') {
+    const steps = inSteps(changes.memberships.length, progressOf('baskets', report));
+    await makeBaskets(services, changes, steps);
   }
   return counts;
 }

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@food-basket/api';
 import { chunks } from '../../db/bulk.ts';
+import type { Progress } from '../../worker/tasks.ts';
 import { someOf } from './outcomes.ts';
 
 const STEP = 1000;
@@ -8,14 +9,17 @@ const STEP = 1000;
 export type InSteps = <T>(
   items: readonly T[],
   store: (some: T[]) => Promise<unknown>,
+  step?: number,
 ) => Promise<void>;
 
-/** Stores a long list inside one transaction, and lets reads be answered between its steps. */
-export function inSteps(onStored: (count: number) => void): InSteps {
-  return async (items, store) => {
-    for (const some of chunks(items, STEP)) {
+/** Stores long lists, `total` items in all, and lets reads be answered between the steps. */
+export function inSteps(total: number, onStep: Progress): InSteps {
+  let stored = 0;
+  return async (items, store, step = STEP) => {
+    for (const some of chunks(items, step)) {
       await store(some);
-      onStored(some.length);
+      stored += some.length;
+      onStep(stored, total);
       await setImmediate();
     }
   };

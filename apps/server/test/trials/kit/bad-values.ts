@@ -11,7 +11,7 @@ const FAR_DATES = [
   '9999-12-31',
 ];
 
-const ODD_TEXTS = [
+export const ODD_TEXTS = [
   ...[
     '',
     ' ',

@@ -29,7 +29,8 @@ function monthNamed(word: string): string | undefined {
 }
 
 function dateFrom(year = '', month = '', day = '') {
-  const date = `${year.length === 2 ? `20${year}` : year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const century = year.length === 2 ? (year < '70' ? '20' : '19') : '';
+  const date = `${century}${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return isDate(date) ? date : undefined;
 }
 
@@ -52,4 +53,4 @@ function readBothWays(cell: Cell): Readings<string> {
   return [dateFrom(c, b, a), dateFrom(c, a, b)];
 }
 
-export const date = eitherSpelling(readBothWays, 'is not a date such as 2027-03-25');
+export const date = eitherSpelling(readBothWays, 'is not a date from 2000 on, such as 2027-03-25');

@@ -39,9 +39,14 @@ function scaled(reader: Reader<number>, scale: 1 | 100, max: number): Reader<num
   };
 }
 
-/** In cents. "3,-" is how German and Dutch lists write a round price. */
+/** In cents. German and Dutch lists write a round price as "3,-", and French ones write "2€40". */
 export const price = scaled(
-  numbers((text) => text.replace(CURRENCY, '').replace(/([.,])[-–]{1,2}$/, '$1')),
+  numbers((text) =>
+    text
+      .replace(CURRENCY, '')
+      .replace(/([.,])[-–]{1,2}$/, '$1')
+      .replace(/^(\d+) ?€ ?(\d\d)$/, '$1,$2'),
+  ),
   100,
   MAX_PRICE_CENTS,
 );

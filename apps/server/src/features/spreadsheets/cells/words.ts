@@ -30,6 +30,14 @@ export function text(schema: Schema<unknown>, prepare = oneLine): Reader<string>
   };
 }
 
+/** People fill a cell that has no value with a dash, which must not become a code or a category. */
+export function orNothing<T>(reader: Reader<T>): Reader<T | undefined> {
+  return (column) => {
+    const read = reader(column);
+    return (cell) => (/^([-–—]+|n\/a)$/i.test(textOf(cell)) ? undefined : read(cell));
+  };
+}
+
 /** Codes and phone numbers, whose digits a spreadsheet may have rounded away. */
 export function digits(schema: Schema<unknown>): Reader<string> {
   return (column) => {

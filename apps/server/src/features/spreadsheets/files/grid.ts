@@ -12,6 +12,7 @@ export interface Line {
 export interface Grid {
   sheet: string;
   separator?: string;
+  encoding?: string;
   /** The first rows, in which to look for the header. */
   top: Line[];
   readAll(): Line[];

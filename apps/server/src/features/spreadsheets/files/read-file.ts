@@ -5,11 +5,12 @@ import type { Grid } from './grid.ts';
 const WORKBOOKS = ['xlsx', 'xlsm', 'ods', 'zip', 'cfb'];
 
 async function readByType(file: Buffer): Promise<Grid[]> {
+  if (file.length === 0) return [];
   const type = (await fileTypeFromBuffer(file))?.ext ?? '';
   if (!WORKBOOKS.includes(type)) return (await import('./read-text.ts')).readText(file);
   const { readWorkbook } = await import('./read-workbook.ts');
   const { unpack } = await import('./unpack.ts');
-  return readWorkbook(type === 'cfb' ? file : await unpack(file));
+  return readWorkbook(type === 'cfb' ? file : await unpack(file), type);
 }
 
 export const notASpreadsheet = () =>

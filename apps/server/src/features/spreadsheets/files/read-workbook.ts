@@ -1,4 +1,4 @@
-import { type CellObject, read, SSF, type WorkSheet } from '@e965/xlsx';
+import { type CellObject, read, SSF, utils, type WorkSheet } from '@e965/xlsx';
 import { IMPORT_LIMITS } from '@food-basket/api/staff';
 import { type Cell, cleanCell } from '../cells/cell.ts';
 import { type Grid, LAST_ROW, TOP_ROWS, toLines } from './grid.ts';
@@ -19,12 +19,20 @@ function numberCell(number: number, format: string, date1904: boolean): Cell {
   return { text: String(meant), number: meant };
 }
 
+/** The library loses a format that an ODS file gives to a whole column, but keeps the text shown. */
+function formatShowing(number: number, shown = ''): string {
+  if (shown.includes('%') && number <= 1) return '0%';
+  if (/^0\d+$/.test(shown)) return '0'.repeat(shown.length);
+  return /[.,]\d\d\D*$/.test(shown) ? '0.00' : '';
+}
+
 function toCell(cell: CellObject | undefined, date1904: boolean): Cell {
   if (!cell) return '';
   const { t: type, v: value, z: format, f: formula } = cell;
-  if (type === 'e') return cell.w ?? '#VALUE!';
+  if (type === 'e') return /^#.+/.exec(utils.format_cell(cell))?.[0] ?? '#VALUE!';
   if (type === 'z' || value === undefined) return formula ? UNCALCULATED : '';
-  if (typeof value === 'number') return numberCell(value, String(format ?? ''), date1904);
+  if (typeof value === 'number')
+    return numberCell(value, String(format ?? formatShowing(value, cell.w)), date1904);
   return cleanCell(String(value));
 }
 
@@ -43,19 +51,19 @@ function rowsOf(sheet: WorkSheet, date1904: boolean, count?: number): Cell[][] {
 }
 
 /** The visible sheets of an XLSX, ODS or XLS file. */
-export function readWorkbook(file: Buffer): Grid[] {
+export function readWorkbook(file: Buffer, type: string): Grid[] {
   const { SheetNames, Sheets, Workbook } = read(file, {
     dense: true,
     sheetRows: LAST_ROW + 2,
     sheetStubs: true,
     cellNF: true,
-    cellText: false,
+    cellText: type === 'ods' || type === 'zip',
     cellHTML: false,
   });
   const date1904 = Boolean(Workbook?.WBProps?.date1904);
   return SheetNames.flatMap((name, index) => {
     const sheet = Sheets[name];
-    if (!sheet || Workbook?.Sheets?.[index]?.Hidden) return [];
+    if (!name || !sheet || Workbook?.Sheets?.[index]?.Hidden) return [];
     return {
       sheet: cleanCell(name),
       top: rowsOf(sheet, date1904, TOP_ROWS).map((cells, row) => ({ row: row + 1, cells })),

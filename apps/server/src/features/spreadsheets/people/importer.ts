@@ -1,7 +1,7 @@
 import { email, name, phone } from '@food-basket/api';
 import { oneLine } from '../cells/cell.ts';
 import { date } from '../cells/dates.ts';
-import { digits, oneOfWords, text, vocabulary, yesOrNo } from '../cells/words.ts';
+import { digits, oneOfWords, orNothing, text, vocabulary, yesOrNo } from '../cells/words.ts';
 import type { Importer } from '../importer.ts';
 import { planPeople } from './plan.ts';
 import type { PeopleChanges } from './store.ts';
@@ -47,10 +47,10 @@ export const peopleImporter: Importer<PersonValues, PeopleChanges> = {
       },
       'member or trade',
     ),
-    pickup_point: text(name),
-    phone: digits(phone),
-    plan: text(name),
-    start_date: date,
+    pickup_point: orNothing(text(name)),
+    phone: orNothing(digits(phone)),
+    plan: orNothing(text(name)),
+    start_date: orNothing(date),
     active: yesOrNo,
     first_name: text(name),
     last_name: text(name),

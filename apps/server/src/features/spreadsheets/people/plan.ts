@@ -23,7 +23,9 @@ interface Known {
 
 /** Beside a column of first or of last names, `name` holds the other half. */
 function fullName({ name, first_name, last_name }: Values): string | undefined {
-  if (name && [first_name, last_name].every((part) => !part || name.includes(part))) return name;
+  const isWithin = (part?: string) =>
+    !part || (name !== part && ` ${name?.replace(',', '')} `.includes(` ${part} `));
+  if (name && isWithin(first_name) && isWithin(last_name)) return name;
   return (
     [first_name ?? (last_name && name), last_name ?? (first_name && name)]
       .filter(Boolean)
@@ -55,7 +57,7 @@ function faultsOf(
   const point = values.pickup_point
     ? points.find(values.pickup_point, person.pickup_point_id)
     : undefined;
-  const plan = values.plan ? plans.find(values.plan) : undefined;
+  const plan = values.plan ? plans.find(values.plan, person.plan_id) : undefined;
   const keepsPlan = !values.plan || plan?.id === person.plan_id;
   const name = fullName(values);
   return [
@@ -89,7 +91,7 @@ function merge(
   values: Values,
   { points, plans, today }: Known,
 ): StoredPerson {
-  const plan_id = (values.plan && plans.find(values.plan)?.id) || person.plan_id;
+  const plan_id = (values.plan && plans.find(values.plan, person.plan_id)?.id) || person.plan_id;
   return {
     ...person,
     name: textOr(fullName(values), person.name),

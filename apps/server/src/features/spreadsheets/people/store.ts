@@ -1,7 +1,9 @@
 import type { Role } from '@food-basket/api';
-import type { Context } from '../../../context.ts';
+import { type Context, write } from '../../../context.ts';
 import { insertAll } from '../../../db/bulk.ts';
+import type { Services } from '../../../services.ts';
 import { moveOpenBaskets } from '../../baskets/move-baskets.ts';
+import { generateBaskets } from '../../plans/generate.ts';
 import { type MembershipChange, storeMemberships } from '../../plans/set-memberships.ts';
 import type { Named } from '../named.ts';
 import { changedMeanwhile, type InSteps } from '../storing.ts';
@@ -18,7 +20,6 @@ export interface PeopleChanges {
   memberships: MembershipChange[];
 }
 
-/** Leaves the plans' baskets to be made afterwards, in short transactions. */
 export async function storePeople(context: Context, changes: PeopleChanges, inSteps: InSteps) {
   const { tx, now } = context;
   if ((await readPeople(context)).version !== changes.version) throw changedMeanwhile();
@@ -56,11 +57,22 @@ export async function storePeople(context: Context, changes: PeopleChanges, inSt
   for (const [pointId, people] of Map.groupBy(changes.moved, (person) => person.pickup_point_id)) {
     await inSteps(people, (some) =>
       moveOpenBaskets(
-        context,
+        { ...context, tellsNobody: true },
         some.map(({ id }) => id),
         pointId,
       ),
     );
   }
   await inSteps(changes.memberships, (some) => storeMemberships(context, some));
+}
+
+const MEMBERS_PER_TRANSACTION = 100;
+
+/** Follows the import, in short transactions. If it is cut off, the hourly job makes the rest. */
+export function makeBaskets(services: Services, { memberships }: PeopleChanges, inSteps: InSteps) {
+  return inSteps(
+    memberships.map(({ member_id }) => member_id),
+    (ids) => write(services, (context) => generateBaskets({ ...context, tellsNobody: true }, ids)),
+    MEMBERS_PER_TRANSACTION,
+  );
 }

@@ -30,6 +30,7 @@ export async function readPeople(context: Context) {
       'pickup_point_id',
       'phone',
     ])
+    .where('deleted_at', 'is', null)
     .orderBy('account.id')
     .execute();
   const people = accounts.map((account) => ({

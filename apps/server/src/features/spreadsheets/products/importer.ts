@@ -3,7 +3,7 @@ import { productDetails, productFields } from '@food-basket/api/staff';
 import type { Allergen } from '@food-basket/rules';
 import { tidy } from '../cells/cell.ts';
 import { count, percentage, price } from '../cells/numbers.ts';
-import { allergens, digits, text, vocabulary, yesOrNo } from '../cells/words.ts';
+import { allergens, digits, orNothing, text, vocabulary, yesOrNo } from '../cells/words.ts';
 import type { Importer } from '../importer.ts';
 import { planProducts } from './plan.ts';
 import type { ProductChanges } from './store.ts';
@@ -30,7 +30,7 @@ export const productImporter: Importer<ProductValues, ProductChanges> = {
     name: 'product product-name item item-name nombre producto nom produit produkt bezeichnung',
     category: 'product-category categoria categorie kategorie',
     unit: 'units unidad unite einheit',
-    price: 'unit-price precio prix preis',
+    price: 'unit-price price-per-unit precio prix preis',
     stock: 'in-stock on-hand existencias bestand',
     for_baskets: 'baskets',
     for_trade: 'trade',
@@ -44,17 +44,17 @@ export const productImporter: Importer<ProductValues, ProductChanges> = {
   }),
   readers: {
     name: text(name),
-    category: text(name),
-    unit: text(productFields.unit),
+    category: orNothing(text(name)),
+    unit: orNothing(text(productFields.unit)),
     price,
     stock: count,
     for_baskets: yesOrNo,
     for_trade: yesOrNo,
     active: yesOrNo,
     stock_seen: count,
-    code: digits(productDetails.code),
-    description: text(productDetails.description, tidy),
-    origin: text(productDetails.origin),
+    code: orNothing(digits(productDetails.code)),
+    description: orNothing(text(productDetails.description, tidy)),
+    origin: orNothing(text(productDetails.origin)),
     allergens,
     tax_rate: percentage,
   },

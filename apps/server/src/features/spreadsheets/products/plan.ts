@@ -1,20 +1,21 @@
 import { yesOrNo } from '@food-basket/sheets';
 import type { Context } from '../../../context.ts';
 import { newId } from '../../../db/ids.ts';
-import { Unreadable } from '../cells/cell.ts';
+import { quoted, Unreadable } from '../cells/cell.ts';
 import type { ReadSheet } from '../importer.ts';
 import { namedRecords } from '../named.ts';
 import { type Outcomes, type Shown, someOf, textOr } from '../outcomes.ts';
 import { currencyNotes } from './currency.ts';
 import type { ProductValues } from './importer.ts';
 import { identityKey, productMatcher } from './match.ts';
+import { remarkFinder } from './remarks.ts';
 import type { ProductChanges } from './store.ts';
 import { readCatalog, type StoredProduct } from './stored.ts';
 
 type Categories = ReturnType<typeof namedRecords>;
 
 const UNSORTED = 'Other';
-const TOTAL = /^((sub|grand) ?)?(totale?s?|sum(me)?|gesamt):?$/i;
+const SWITCHES = ['for_baskets', 'for_trade', 'active'] as const;
 
 const BLANK: StoredProduct = {
   id: '',
@@ -104,15 +105,18 @@ export async function planProducts(
     changed: [],
     counts: [],
   };
-  const totals = [];
+  const remarkIn = remarkFinder(sheet);
+  const remarks = [];
+  const unticked = [];
 
   for (const { row, values, unread, faults } of sheet.rows) {
     const isNamed = Boolean(values.name ?? values.code);
     const found = isNamed ? match(values) : undefined;
     const stored = found instanceof Unreadable ? undefined : found;
     const label = values.name ?? stored?.name ?? values.code ?? '';
-    if (!found && !values.unit && !values.category && TOTAL.test(label)) {
-      totals.push(row);
+    const remark = remarkIn(row, values, Boolean(found));
+    if (remark) {
+      remarks.push(`${quoted(remark)} (row ${row})`);
       continue;
     }
 
@@ -121,8 +125,11 @@ export async function planProducts(
     );
     if (found instanceof Unreadable) faults.push(found.reason);
     else if (isNamed) faults.push(...outcomes.repeats(stored?.id ?? identityKey(values), row));
-    if (!found && lacking.length > 0)
-      faults.push(`A new product needs a ${lacking.join(' and a ')}.`);
+    if (!found && lacking.length > 0) {
+      const unmatched = lacking.find((field) => !sheet.sources.has(field));
+      const cause = unmatched ? `, and no column is matched to ${unmatched}` : '';
+      faults.push(`A new product needs a ${lacking.join(' and a ')}${cause}.`);
+    }
     if (faults.length > 0) {
       outcomes.refuse(row, label, faults);
       continue;
@@ -137,8 +144,10 @@ export async function planProducts(
         'category',
         'price',
         'stock',
-        ...Object.keys(values),
+        ...sheet.sources.keys(),
       ]);
+      if (SWITCHES.some((field) => sheet.sources.has(field) && values[field] === undefined))
+        unticked.push(row);
       changes.added.push(product);
     } else if (outcomes.compare(row, label, show(stored, categories), shown)) {
       if (stock !== stored.stock)
@@ -154,7 +163,9 @@ export async function planProducts(
 
   changes.categories = categories.added();
   const notes = currencyNotes(context, sheet);
-  if (totals.length > 0) notes.push(`Totals are left out: row ${someOf(totals)}.`);
+  if (remarks.length > 0) notes.push(`Headings and totals are left out: ${someOf(remarks)}.`);
+  if (unticked.length > 0)
+    notes.push(`For a new product, an empty yes-or-no cell means yes: row ${someOf(unticked)}.`);
   if (changes.categories.length > 0)
     notes.push(`New categories: ${someOf(changes.categories.map(({ name }) => name))}.`);
   return { changes, notes };
