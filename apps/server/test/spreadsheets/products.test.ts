@@ -17,7 +17,14 @@ test('a preview stores nothing, an import stores what it showed, and a second ch
     row: 4,
     outcome: 'added',
     label: 'Chard',
-    details: ['unit: bunch', 'category: Greens', 'price: 1.80', 'stock: 25'],
+    details: [
+      'unit: bunch',
+      'category: Greens',
+      'price: 1.80',
+      'stock: 25',
+      'code: 0000000041',
+      'tax_rate: 4%',
+    ],
   });
   expect(notes).toContain('New categories: Greens, Peppers, Cheese, Meat.');
   expect(await stored()).toEqual(before);
