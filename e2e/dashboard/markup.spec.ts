@@ -47,7 +47,10 @@ for (const [who, list, screens] of [
     await signInToApp(phone, demoPerson(who));
     for (const screen of screens) {
       await phone.goto(`/app/${screen.replace(':id', items.at(-1).id)}`);
-      await expect(phone.getByText(AS_TEXT).first(), screen).toBeVisible();
+      await expect(
+        phone.getByText(AS_TEXT).filter({ visible: true }).first(),
+        screen,
+      ).toBeVisible();
       expect(await injected(phone), screen).toBe(0);
     }
   });

@@ -39,7 +39,7 @@ test('a coordinator makes a plan, fills two weeks and closes a third', async ({ 
   await dialog.getByRole('button', { name: 'Copy' }).click();
 
   await page.getByRole('link', { name: 'Closures' }).click();
-  await press('Go back');
+  await press('Stay');
   const [plan] = (await coop.staff.call('listPlans', {})).items;
   await setContents(coop, plan, '2026-10-08', [[leeks, 9]]);
   await press('Save contents');

@@ -2,7 +2,10 @@ import * as icons from 'lucide-react';
 import { linked, type PageEntry, unlinked } from './shell/page-entry.ts';
 
 const week: PageEntry[] = [
+  linked('/', 'Home', icons.House, () => import('./features/home/page.tsx')),
   linked('/planner', 'Planner', icons.CalendarDays, () => import('./features/planner/page.tsx')),
+  linked('/orders', 'Orders', icons.ChefHat, () => import('./features/orders/page.tsx')),
+  linked('/packing', 'Packing', icons.PackageOpen, () => import('./features/packing/page.tsx')),
 ];
 
 const stall: PageEntry[] = [

@@ -9,6 +9,9 @@ export type ReadOptions = Pick<
   'refreshInterval' | 'keepPreviousData' | 'revalidateOnFocus'
 >;
 
+/** For what others change while a page stays open, such as orders. */
+export const LIVE: ReadOptions = { refreshInterval: 5000 };
+
 /** An endpoint's answer, read again after every write. A null request waits. */
 export function useRead<N extends Name>(
   name: N,

@@ -3,6 +3,11 @@ export function count(amount: number, one: string, many = `${one}s`) {
   return `${amount.toLocaleString('en')} ${amount === 1 ? one : many}`;
 }
 
+/** "Leeks (bunch)". */
+export function withUnit({ name, unit }: { name: string; unit: string }) {
+  return unit ? `${name} (${unit})` : name;
+}
+
 /** Monday first. Weekday 1 is Monday and 7 is Sunday, so its name is `WEEKDAYS[weekday - 1]`. */
 export const WEEKDAYS = [
   'Monday',

@@ -66,10 +66,6 @@ body {
   flex-shrink: 0;
 }
 
-.print-only {
-  display: none;
-}
-
 /* No page size is set, so the printer's own paper, A4 or Letter, is used. */
 @page {
   margin: 14mm;
@@ -83,10 +79,6 @@ body {
   .no-print.no-print,
   .mantine-Notifications-root {
     display: none;
-  }
-
-  .print-only {
-    display: revert;
   }
 
   .print-page + .print-page {

@@ -22,6 +22,8 @@ const LABELS: Record<string, string> = {
   body: 'Message',
   audience: 'To',
   sort: 'Position',
+  cuts: 'Baskets and orders',
+  missing_qty: 'Missing',
 };
 
 /** What steers a write rather than being part of it. */

@@ -1,8 +1,8 @@
 import type { Delivery } from '@food-basket/api/staff';
-import { Badge, Text, UnstyledButton } from '@mantine/core';
+import { Badge } from '@mantine/core';
 import { useFormat } from '../../data/coop.tsx';
 import { count } from '../../data/words.ts';
-import classes from './planner.module.css';
+import { DayTile, DayTiles } from '../../ui/day-tiles.tsx';
 import type { Drafts } from './use-drafts.ts';
 
 interface Props {
@@ -26,32 +26,25 @@ function stateOf(deliveries: Delivery[], drafts: Drafts) {
 export function WeekStrip({ weeks, selected, drafts, onSelect }: Props) {
   const format = useFormat();
   return (
-    <nav aria-label="Weeks" className={classes.weeks}>
+    <DayTiles label="Weeks">
       {[...weeks].map(([week, deliveries]) => {
         const { words, color } = stateOf(deliveries, drafts);
         const dates = [...new Set(deliveries.map(({ date }) => date))].sort();
+        const baskets = deliveries.reduce((sum, delivery) => sum + delivery.baskets, 0);
         return (
-          <UnstyledButton
+          <DayTile
             key={week}
-            className={classes.week}
-            aria-current={week === selected}
+            title={dates.map(format.day).join(', ')}
+            detail={count(baskets, 'basket')}
+            isCurrent={week === selected}
             onClick={() => onSelect(week)}
           >
-            <Text component="span" ff="heading" fw={600} fz="lg">
-              {dates.map(format.day).join(', ')}
-            </Text>
-            <Text component="span" c="dimmed" size="xs" mb={6}>
-              {count(
-                deliveries.reduce((sum, delivery) => sum + delivery.baskets, 0),
-                'basket',
-              )}
-            </Text>
-            <Badge component="span" color={color}>
+            <Badge component="span" color={color} mt={6}>
               {words}
             </Badge>
-          </UnstyledButton>
+          </DayTile>
         );
       })}
-    </nav>
+    </DayTiles>
   );
 }

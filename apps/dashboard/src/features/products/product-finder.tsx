@@ -1,9 +1,8 @@
 import type { StaffProduct } from '@food-basket/api/staff';
 import { Plus } from 'lucide-react';
 import { useList } from '../../data/use-read.ts';
+import { withUnit } from '../../data/words.ts';
 import { Finder } from '../../ui/finder.tsx';
-
-const nameOf = ({ name, unit }: StaffProduct) => (unit ? `${name} (${unit})` : name);
 
 interface Props {
   /** The lines that are there already. */
@@ -25,7 +24,7 @@ export function ProductFinder({ taken, soldTo, onAdd }: Props) {
       items={products.filter(
         (product) => product.active && !takenIds.has(product.id) && (!soldTo || product[soldTo]),
       )}
-      nameOf={nameOf}
+      nameOf={withUnit}
       onPick={onAdd}
     />
   );

@@ -12,6 +12,8 @@ interface Props {
   action: string;
   onClose: () => void;
   danger?: boolean;
+  /** While there is nothing to send. */
+  disabled?: boolean;
   size?: ModalProps['size'];
   /** Other buttons, at the far end from the submit button. */
   aside?: ReactNode;
@@ -19,7 +21,8 @@ interface Props {
 }
 
 /** A form in a dialog, open while it is mounted. It asks before it throws away what was typed. */
-export function FormDialog({ form, title, action, onClose, danger, size, aside, children }: Props) {
+export function FormDialog(props: Props) {
+  const { form, title, action, onClose, danger, disabled, size, aside, children } = props;
   const [asking, setAsking] = useState(false);
   const askOrClose = () => (form.isDirty() ? setAsking(true) : onClose());
   useLeaveWarning(form.isDirty);
@@ -55,7 +58,12 @@ export function FormDialog({ form, title, action, onClose, danger, size, aside, 
               <Button variant="default" ml="auto" onClick={askOrClose}>
                 Cancel
               </Button>
-              <Button type="submit" color={danger ? 'tomato' : 'leaf'} loading={form.pending}>
+              <Button
+                type="submit"
+                color={danger ? 'tomato' : 'leaf'}
+                loading={form.pending}
+                disabled={disabled}
+              >
                 {action}
               </Button>
             </Group>
