@@ -48,7 +48,7 @@ test('another program’s list is matched and imported, and its exports import u
   };
   const field = (name) => page.getByRole('combobox', { name, exact: true });
   for (const [name, header] of Object.entries(headers)) await field(name).selectOption(header);
-  await field('Origin').selectOption({ label: 'The same in every row…' });
+  await field('Origin').selectOption({ label: 'One value…' });
   await page.getByLabel('Origin in every row').fill('=Farm');
   await expect(previewRow(page, 'Lamb, whole')).toContainText(/1180\.50.*=Farm/);
   await expectAccessible(page);

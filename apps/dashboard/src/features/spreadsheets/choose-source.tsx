@@ -79,7 +79,9 @@ export function ChooseSource({
                 </FileButton>
               }
             >
-              CSV, TSV, XLSX, ODS or XLS, up to {count(IMPORT_LIMITS.rows, 'row')} and {LIMIT}.
+              CSV, TSV, XLSX, ODS or XLS,
+              <br />
+              up to {count(IMPORT_LIMITS.rows, 'row')} and {LIMIT}.
             </Empty>
           </div>
         </Section>

@@ -4,7 +4,7 @@ import {
   type ImportKind,
   type ImportPreview,
 } from '@food-basket/api/staff';
-import { Button, NativeSelect, SimpleGrid } from '@mantine/core';
+import { Button, List, NativeSelect, SimpleGrid } from '@mantine/core';
 import { useState } from 'react';
 import { count } from '../../data/words.ts';
 import { Section } from '../../ui/section.tsx';
@@ -22,8 +22,8 @@ interface Props {
 
 export function ColumnChoices({ kind, preview, choices, earlier, setChoices }: Props) {
   const { columns, problems, sheets, sheet } = preview;
-  const used = columns.filter(({ fields }) => fields.length > 0).length;
-  const [isOpen, setOpen] = useState(problems.length > 0 || used < columns.length);
+  const unused = columns.filter(({ fields }) => fields.length === 0);
+  const [isOpen, setOpen] = useState(problems.length > 0 || unused.length > 0);
   const labels: Record<string, string> = IMPORT_FIELDS[kind];
   const hasChosen = Object.keys(choices).some((key) => key !== 'sheet');
   const change = (changes: Choices) => setChoices((current) => ({ ...current, ...changes }));
@@ -31,7 +31,7 @@ export function ColumnChoices({ kind, preview, choices, earlier, setChoices }: P
   return (
     <Section
       title="Columns"
-      about={`${used} of ${count(columns.length, 'column')} matched`}
+      about={`${columns.length - unused.length} of ${count(columns.length, 'column')} matched`}
       actions={
         <>
           {sheets.length > 1 && (
@@ -66,6 +66,15 @@ export function ColumnChoices({ kind, preview, choices, earlier, setChoices }: P
             />
           ))}
         </SimpleGrid>
+      )}
+      {isOpen && unused.length > 0 && (
+        <List aria-label="Columns that are left out" size="sm" c="dimmed">
+          {unused.map(({ header, examples }) => (
+            <List.Item key={header}>
+              <b>{header}</b> is left out: {examples.join(' · ') || 'it is empty'}
+            </List.Item>
+          ))}
+        </List>
       )}
     </Section>
   );

@@ -33,7 +33,7 @@ export function FieldSource({ field, label, columns, choices, onChange }: Props)
         }}
         data={[
           { value: '', label: 'Leave out' },
-          { value: FIXED, label: 'The same in every row…' },
+          { value: FIXED, label: 'One value…' },
           { group: 'Your columns', items: columns.map((column) => column.header) },
         ]}
         styles={{ input: header || fixed !== undefined ? { background: 'var(--pale-leaf)' } : {} }}

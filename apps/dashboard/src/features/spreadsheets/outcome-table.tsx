@@ -1,5 +1,5 @@
-import type { RowOutcome } from '@food-basket/api/staff';
-import { Badge, SegmentedControl, Stack } from '@mantine/core';
+import { IMPORT_FIELDS, type RowOutcome } from '@food-basket/api/staff';
+import { Badge, Flex, SegmentedControl, Text } from '@mantine/core';
 import { useMemo, useState } from 'react';
 import type { Column } from '../../ui/table/column.ts';
 import { DataTable } from '../../ui/table/data-table.tsx';
@@ -10,6 +10,21 @@ const OUTCOMES = {
   added: { label: 'Added', color: 'leaf' },
 };
 type Outcome = keyof typeof OUTCOMES;
+
+const LABELS = Object.entries({ ...IMPORT_FIELDS.products, ...IMPORT_FIELDS.people });
+
+/** The server names a field as the command does, such as `tax_rate`. */
+function Detail({ text }: { text: string }) {
+  const [field = '', label] = LABELS.find(([name]) => text.split(/[: ]/, 1)[0] === name) ?? [];
+  return (
+    <span>
+      <Text span inherit c="dimmed">
+        {label}
+      </Text>
+      {text.slice(field.length).replace(/^:/, '')}
+    </span>
+  );
+}
 
 const columns: Column<RowOutcome>[] = [
   { header: 'Row', value: ({ row }) => row, cell: ({ row }) => row, kind: 'number', width: 90 },
@@ -24,11 +39,17 @@ const columns: Column<RowOutcome>[] = [
     header: 'Details',
     value: ({ details }) => details.join('; '),
     cell: ({ outcome, details }) => (
-      <Stack gap={0} py={4} style={{ whiteSpace: 'normal', overflowWrap: 'anywhere' }}>
-        {outcome === 'added'
-          ? details.join(' · ')
-          : details.map((detail) => <span key={detail}>{detail}</span>)}
-      </Stack>
+      <Flex
+        direction={outcome === 'added' ? 'row' : 'column'}
+        wrap="wrap"
+        columnGap="md"
+        py={4}
+        style={{ whiteSpace: 'normal', overflowWrap: 'anywhere' }}
+      >
+        {details.map((detail) => (
+          <Detail key={detail} text={detail} />
+        ))}
+      </Flex>
     ),
     minWidth: 320,
   },

@@ -25,7 +25,8 @@ interface Props {
 const UNANSWERED =
   'No answer came, so the import may still have gone through. The preview shows what is left to do.';
 
-function Findings({ preview: { problems, counts, notes, rows } }: { preview: ImportPreview }) {
+function Findings({ preview }: { preview: ImportPreview }) {
+  const { problems, counts, notes, rows, columns } = preview;
   if (problems.length > 0) return <Problem>{problems.join(' ')} Match them under Columns.</Problem>;
   return (
     <>
@@ -33,7 +34,10 @@ function Findings({ preview: { problems, counts, notes, rows } }: { preview: Imp
       {counts.refused > 0 && (
         <Problem>
           {count(counts.refused, 'row is', 'rows are')} refused, so nothing can be imported yet.
-          Mend the spreadsheet, then choose it again.
+          {columns.some(({ fields }) => fields.length === 0)
+            ? ' Match more columns, or mend'
+            : ' Mend'}{' '}
+          the spreadsheet and choose it again.
         </Problem>
       )}
       {rows.length === 0 && <Text>There is nothing to change.</Text>}
