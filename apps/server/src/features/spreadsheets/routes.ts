@@ -1,6 +1,8 @@
 import type { ImportProgress } from '@food-basket/api/staff';
 import type { Routes } from '../../http/handler.ts';
+import { digest } from '../accounts/secrets.ts';
 import { exportPeople } from './people/export.ts';
+import type { ImportPlan } from './plan-import.ts';
 import { exportProducts } from './products/export.ts';
 import { applyImport, prepareImport, type Report } from './run-import.ts';
 
@@ -13,6 +15,15 @@ function reporting<T>(accountId: string, work: (report: Report) => Promise<T>): 
   );
 }
 
+const readings = new Map<string, Promise<ImportPlan>>();
+
+/** A retry that comes while its file is being read joins that reading, instead of queueing another. */
+function readingOnce(request: string, read: () => Promise<ImportPlan>): Promise<ImportPlan> {
+  const reading = readings.get(request) ?? read().finally(() => readings.delete(request));
+  readings.set(request, reading);
+  return reading;
+}
+
 export const spreadsheetRoutes = {
   previewImport: {
     direct: ({ services, caller, body, query }) =>
@@ -23,9 +34,11 @@ export const spreadsheetRoutes = {
       ),
   },
   applyImport: {
-    direct: ({ services, caller, body, query: { seen, ...options }, write }) =>
+    direct: ({ services, caller, request, body, query: { seen, ...options }, write }) =>
       reporting(caller.user.id, async (report) => {
-        const plan = await prepareImport(services, { file: body, options }, report);
+        const plan = await readingOnce(`${caller.user.id} ${request.url} ${digest(body)}`, () =>
+          prepareImport(services, { file: body, options }, report),
+        );
         return applyImport(services, plan, { write, report, seen });
       }),
   },
