@@ -58,7 +58,10 @@ export function createWriteQueue(connection: Sqlite.Database) {
           }
           answers.push(() => write.reject(error));
         }
-        if (performance.now() < deadline) batch.push(...waiting.splice(0, 1));
+        if (performance.now() > deadline) break;
+        // Under load, more have arrived while these ran.
+        if (waiting.length === 0) await setImmediate();
+        batch.push(...waiting.splice(0, 1));
       }
       commit.run();
       for (const answer of answers) answer();
