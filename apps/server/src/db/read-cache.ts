@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type { Database } from './database.ts';
 
@@ -13,18 +14,20 @@ interface Keeping<T> {
 /** Gives what `load` gave for this key before, if nothing has been committed since. */
 export type Remember = <T>(key: string, load: () => Promise<T>, keeping?: Keeping<T>) => Promise<T>;
 
+export const rememberNothing: Remember = (_key, load) => load();
+
 /**
- * Each request opens the cache once, which asks the database whether any process has written to it.
+ * Each read opens the cache once, which asks the database whether any process has written to it.
  * So nothing is ever stale, and no write has to say what it outdates.
  */
-export function createReadCache(db: Database): () => Remember {
+export function createReadCache(db: Database): () => Promise<Remember> {
   const entries = new LRUCache<string, { version: number; value: Promise<unknown> }>({
     maxSize: MAX_BYTES,
   });
 
-  return () => {
+  function open(): Remember {
     const version = db.version?.();
-    if (version === undefined) return (_key, load) => load();
+    if (version === undefined) return rememberNothing;
     return async <T>(
       key: string,
       load: () => Promise<T>,
@@ -48,5 +51,15 @@ export function createReadCache(db: Database): () => Remember {
         throw error;
       }
     };
+  }
+
+  // Requests that arrive together share one question, which is asked after the last of them came.
+  let opening: Promise<Remember> | undefined;
+  return () => {
+    opening ??= setImmediate().then(() => {
+      opening = undefined;
+      return open();
+    });
+    return opening;
   };
 }

@@ -2,7 +2,7 @@ import { bytes, check, type Endpoint, Refusal, type Schema } from '@food-basket/
 import { pickLanguage } from '@food-basket/rules';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { type Context, read, write } from '../context.ts';
-import type { Remember } from '../db/read-cache.ts';
+import { type Remember, rememberNothing } from '../db/read-cache.ts';
 import { writeOnce } from '../features/accounts/stored-writes.ts';
 import type { Services } from '../services.ts';
 import { admit, identify } from './access.ts';
@@ -17,7 +17,7 @@ export interface Route {
   endpoint: Endpoint;
   handler: Handler<Endpoint>;
   limitRate: (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
-  openCache: () => Remember;
+  openCache: () => Promise<Remember>;
 }
 
 export function registerEndpoint(
@@ -25,6 +25,7 @@ export function registerEndpoint(
   services: Services,
   { name, endpoint, handler, limitRate, openCache }: Route,
 ): void {
+  const checkedQuery = queryChecker(endpoint);
   app.route({
     method: endpoint.method,
     url: endpoint.path,
@@ -33,7 +34,7 @@ export function registerEndpoint(
     // Before the body is read, so that a stranger cannot make us take in a large one.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
-      request.remember = openCache();
+      request.remember = endpoint.method === 'GET' ? await openCache() : rememberNothing;
       if (endpoint.access !== 'anyone') request.caller = await identify(services, request);
       await limitRate(request, reply);
       admit(endpoint.access, request.caller);
@@ -44,7 +45,7 @@ export function registerEndpoint(
       const actorId = caller?.user.id ?? null;
       const body = checkedBody(endpoint, request);
       const params = checkedParams(request);
-      const query = endpoint.query && checked(endpoint.query, { ...(request.query as object) });
+      const query = checkedQuery(request);
       const staffCall = { name, endpoint, params, query, body };
       let hasWritten = false;
       const call = {
@@ -99,6 +100,16 @@ function checked<T>(schema: Schema<T>, input: unknown, allErrors = false): T {
   if (!result.fields) return result.value;
   const { fields } = result;
   throw new Refusal('invalid', Object.values(fields).slice(0, 5).join('. '), { fields });
+}
+
+/** Most requests have no query, and the verdict on that never changes. */
+function queryChecker({ query: schema }: Endpoint) {
+  if (!schema) return () => undefined;
+  const none = check(schema, {});
+  return ({ query }: FastifyRequest) =>
+    none.fields || Object.keys(query as object).length > 0
+      ? checked(schema, { ...(query as object) })
+      : { ...none.value };
 }
 
 function checkedBody({ body: schema }: Endpoint, { body = {} }: FastifyRequest) {
