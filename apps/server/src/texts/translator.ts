@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '@food-basket/rules';
 import i18next, { type ResourceLanguage, type TFunction } from 'i18next';
+import { LRUCache } from 'lru-cache';
 import { checkCatalogs } from './check-catalogs.ts';
 
 export const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es', fr: 'fr', de: 'de' };
@@ -11,6 +12,14 @@ const DAY: Intl.DateTimeFormatOptions = {
   month: 'long',
   timeZone: 'UTC',
 };
+
+const moneyFormats = new LRUCache<string, Intl.NumberFormat>({
+  max: 20,
+  memoMethod(key) {
+    const [locale, currency] = key.split(' ');
+    return new Intl.NumberFormat(locale, { style: 'currency', currency });
+  },
+});
 
 /**
  * Gives each language's `t` for a set of catalogs. Besides i18next's own formats (`list`), texts can
@@ -43,9 +52,7 @@ export function createTranslator(
     return (dates: string[]) => list.format(dates.map((date) => format.format(new Date(date))));
   });
   i18n.services.formatter?.add('money', (cents: number, language, { currency }) =>
-    new Intl.NumberFormat(LOCALES[language as Language], { style: 'currency', currency }).format(
-      cents / 100,
-    ),
+    moneyFormats.memo(`${LOCALES[language as Language]} ${currency}`).format(cents / 100),
   );
   return (language) => i18n.getFixedT(language);
 }

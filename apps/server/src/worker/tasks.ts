@@ -11,7 +11,6 @@ export type Task<Input, Result> = (
 
 /** Each is imported only in the worker that runs it, so the server never loads its libraries. */
 export const tasks = {
-  printMonth: async () => (await import('../features/billing/print-month.ts')).printMonth,
   backUp: async () => (await import('../features/backups/backup-folder.ts')).keepBackup,
   planImport: async () => (await import('../features/spreadsheets/plan-import.ts')).planImport,
 } satisfies Record<string, () => Promise<Task<never, unknown>>>;

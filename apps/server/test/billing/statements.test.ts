@@ -137,6 +137,19 @@ test('a statement prints in its reader’s language, keeps typed text as text, a
     });
 });
 
+test('a month of many statements prints as one page, with each once and in order', async ({
+  coop,
+}) => {
+  const numbers = Array.from({ length: 60 }, (_, index) => index + 1);
+  for (const _ of numbers) await record(coop, await coop.addMember(), 'fee', 100, { note: 'Dues' });
+  coop.setClock('2026-10-01T00:00');
+  await closeMonth(coop, '2026-09');
+
+  const { html } = await coop.staff.call('printStatements', { query: { month: '2026-09' } });
+  expect(html.match(/(?<=Statement No\. )\d+/g).map(Number)).toEqual(numbers);
+  expect(html.match(/<\/?html/g)).toEqual(['<html', '</html']);
+});
+
 test('the check of the books finds a statement that its entries do not add up to', async ({
   coop,
 }) => {

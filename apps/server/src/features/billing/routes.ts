@@ -1,6 +1,6 @@
 import { wholeList } from '../../db/paging.ts';
 import type { Routes } from '../../http/handler.ts';
-import { runInWorker } from '../../worker/run-in-worker.ts';
+import { sendLongText } from '../../http/send-long-text.ts';
 import type { Settings } from '../settings/settings.ts';
 import { getBalance, listBalances } from './balances.ts';
 import { chargeDue } from './charge.ts';
@@ -74,11 +74,8 @@ export const billingRoutes = {
   listStatements: async (context, { query }) =>
     wholeList(await listStatements(context, query.month)),
   printStatements: {
-    direct: async ({ services, query }) => ({
-      html: await (query.person_id
-        ? printMonth(services, query)
-        : runInWorker(services, 'printMonth', query)),
-    }),
+    direct: ({ read, reply, query }) =>
+      read(async (context) => sendLongText(reply, 'html', printMonth(context, query))),
   },
   getPersonStatement: async (context, { params }) =>
     (await getStatement(context, params, 'en')).statement,

@@ -1,6 +1,7 @@
 import type { Entry } from '@food-basket/api';
 import type { Language } from '@food-basket/rules';
 import escapeHtml from 'escape-html';
+import { LRUCache } from 'lru-cache';
 import { LOCALES } from '../../texts/translator.ts';
 import { STATEMENT_STYLE } from './statement-style.ts';
 import type { WordedStatement } from './statements.ts';
@@ -88,25 +89,34 @@ ${payment_instructions && `<footer>${tag('h3', words.howToPay)}${tag('p', paymen
 </article>`;
 }
 
-/** A document with each statement on a sheet of its own, for A4 and Letter alike. */
-export function statementPage(statements: readonly WordedStatement[]): string {
-  const made = new Map<string, Formats>();
-  const sheets = statements.map((worded) => {
-    const { language, statement } = worded;
-    const key = language + statement.currency;
-    const formats = made.get(key) ?? createFormats(language, statement.currency);
-    made.set(key, formats);
-    return sheet(worded, formats);
-  });
-  const language = statements[0]?.language ?? 'en';
+const keptFormats = new LRUCache<string, Formats, WordedStatement>({
+  max: 20,
+  memoMethod: (_key, _stale, { context }) =>
+    createFormats(context.language, context.statement.currency),
+});
+
+export function sheets(statements: readonly WordedStatement[]): string {
+  const formatsOf = (context: WordedStatement) =>
+    keptFormats.memo(context.language + context.statement.currency, { context });
+  return statements.map((worded) => sheet(worded, formatsOf(worded))).join('');
+}
+
+export function pageStart([first]: readonly WordedStatement[]): string {
+  const language = first?.language ?? 'en';
   return `<!doctype html>
 <html lang="${language}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width">
-${tag('title', `${STATEMENT_WORDS[language].statement} ${statements[0]?.statement.month ?? ''}`)}
+${tag('title', `${STATEMENT_WORDS[language].statement} ${first?.statement.month ?? ''}`)}
 <style>${STATEMENT_STYLE}</style>
 </head>
-<body>${sheets.join('')}</body>
-</html>`;
+<body>`;
+}
+
+export const PAGE_END = '</body>\n</html>';
+
+/** A document with each statement on a sheet of its own, for A4 and Letter alike. */
+export function statementPage(statements: readonly WordedStatement[]): string {
+  return pageStart(statements) + sheets(statements) + PAGE_END;
 }

@@ -23,12 +23,13 @@ export async function listStatements({ tx }: Context, month: string): Promise<St
 /** Whole statements by number. `languageOf` is given each reader's own language, if it is known. */
 export async function readStatements(
   { tx }: Context,
-  filter: Partial<Record<'id' | 'month' | 'person_id', string>>,
+  { ids, ...filter }: { id?: string; ids?: string[]; person_id?: string },
   languageOf: (chosen: Language | null) => Language,
 ): Promise<WordedStatement[]> {
   const matching = tx
     .selectFrom('statement')
     .where((eb) => eb.and(filter))
+    .$call((query) => (ids ? query.where('id', 'in', ids) : query))
     .selectAll()
     .as('statement');
   const rows = await tx
