@@ -79,15 +79,15 @@ export async function skipAwayBaskets(
     const away = await context.tx
       .selectFrom('basket')
       .innerJoin('away_period', 'away_period.member_id', 'basket.member_id')
-      .select(['basket.id', 'basket.member_id'])
+      .select(['basket.id', 'basket.member_id', 'status'])
       .distinct()
       .where('basket.id', 'in', ids)
-      .where('status', '=', 'cancellable')
       .where('edit_cutoff', '>', context.now)
       .whereRef('from_date', '<=', 'delivery_date')
       .whereRef('to_date', '>=', 'delivery_date')
       .execute();
-    skipped.push(...away);
+    // Given the status, SQLite would go through every member's cancellable baskets.
+    skipped.push(...away.filter(({ status }) => status === 'cancellable'));
   }
   await cancelBaskets(context, skipped, 'away');
   return new Set(skipped.map(({ id }) => id));

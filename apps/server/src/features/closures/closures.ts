@@ -10,12 +10,13 @@ import { voidOrders } from '../orders/void-orders.ts';
 import { findHits } from './hits.ts';
 
 /** Each closure with the baskets that it cancelled and that could still come back. */
-function withWaitingBaskets({ tx, now }: Context) {
+function withWaitingBaskets({ tx, now, today }: Context) {
   return tx
     .selectFrom('closure')
     .innerJoin('basket', (join) =>
       join.onRef('delivery_date', '>=', 'from_date').onRef('delivery_date', '<=', 'to_date'),
     )
+    .where('delivery_date', '>=', today)
     .where('cancel_cause', '=', 'closure')
     .where('edit_cutoff', '>', now)
     .where((eb) =>

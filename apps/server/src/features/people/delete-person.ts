@@ -58,8 +58,17 @@ export async function forgetRoutines({ tx }: Context, id: string): Promise<void>
     .where('client_id', '=', id)
     .where('status', '=', 'saved')
     .execute();
-  await tx.deleteFrom('notice_read').where('profile_id', '=', id).execute();
   await tx.deleteFrom('notice').where('recipient_id', '=', id).execute();
+  // Read marks are found by their notice, and those of personal notices have just gone with them.
+  await tx
+    .deleteFrom('notice_read')
+    .where(
+      'notice_id',
+      'in',
+      tx.selectFrom('notice').select('id').where('recipient_id', 'is', null),
+    )
+    .where('profile_id', '=', id)
+    .execute();
 }
 
 /** The copies that logs and queues hold. */

@@ -36,9 +36,11 @@ export const pickupPointRoutes = {
   },
 
   async updatePickupPoint(context, { params: { id }, body }) {
+    // The name keeps the update from being empty. Setting the id would make SQLite check every basket.
+    const { name } = await getPickupPoint(context, id);
     await context.tx
       .updateTable('pickup_point')
-      .set({ ...body, id, weekdays: JSON.stringify(body.weekdays) })
+      .set({ name, ...body, weekdays: JSON.stringify(body.weekdays) })
       .where('id', '=', id)
       .execute();
     return getPickupPoint(context, id);

@@ -67,7 +67,12 @@ export async function updatePlan(
   );
   const plan = { ...before, ...changes };
   await requireFreeName(context, plan.name, id);
-  await tx.updateTable('plan').set(plan).where('id', '=', id).execute();
+  // Not the whole plan: setting its id would make SQLite check every basket.
+  await tx
+    .updateTable('plan')
+    .set({ ...changes, name: plan.name })
+    .where('id', '=', id)
+    .execute();
   const members = (await membersByPlan(context)).get(id) ?? [];
   await generateBaskets(context, members);
 
