@@ -7,13 +7,7 @@ import {
   test,
   testWithMail,
 } from '../kit/index.ts';
-
-const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
-
-async function addProduct(page, typed) {
-  await page.getByPlaceholder('Add a product').fill(typed);
-  await page.getByRole('option', { name: new RegExp(typed, 'i') }).click();
-}
+import { pickProduct, press } from './steps.ts';
 
 test('staff invite a member, look after her on the phone, and find it all in the audit log', async ({
   page,
@@ -52,7 +46,7 @@ test('staff invite a member, look after her on the phone, and find it all in the
   await press(page, 'One-off basket');
   await dialog.getByLabel('Delivery date').fill('2026-10-08');
   await dialog.getByLabel('Price').fill('20');
-  await addProduct(page, 'appl');
+  await pickProduct(page, 'appl');
   await press(dialog, 'Add basket');
   const basket = page
     .getByRole('table', { name: 'Coming baskets' })
@@ -60,7 +54,7 @@ test('staff invite a member, look after her on the phone, and find it all in the
   await expect(basket).toContainText('until Tue 6 Oct, 20:00');
 
   await press(basket, 'Extras Thu 8 Oct');
-  await addProduct(page, 'egg');
+  await pickProduct(page, 'egg');
   await press(dialog, 'One more of Eggs');
   await expect(dialog.getByRole('button', { name: 'One more of Eggs' })).toBeDisabled();
   await coop.changeProduct(eggs, { price_cents: 200 });
@@ -110,7 +104,7 @@ test('staff place an order for a chef, and see who has read a notice', async ({ 
   await signInToDashboard(page, coop.staff, `/admin/people/${chef.id}`);
 
   await press(page, 'Place an order');
-  await addProduct(page, 'leek');
+  await pickProduct(page, 'leek');
   await dialog.getByLabel('Note for Leeks').fill('thin ones');
   await dialog.getByLabel('Pickup date').selectOption('2026-09-30');
   await screenshot(page, 'phoned-order');

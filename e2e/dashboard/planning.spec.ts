@@ -1,5 +1,6 @@
 import { basketOn, setContents } from '../../apps/server/test/kit/plans.ts';
 import { expect, expectAccessible, screenshot, signInToDashboard, test } from '../kit/index.ts';
+import { pickProduct } from './steps.ts';
 
 test('a coordinator makes a plan, fills two weeks and closes a third', async ({ page, coop }) => {
   const [ana] = [await coop.addMember({ display_name: 'Ana' }), await coop.addMember()];
@@ -24,10 +25,7 @@ test('a coordinator makes a plan, fills two weeks and closes a third', async ({ 
   await expectAccessible(page);
 
   await page.getByRole('link', { name: 'Planner' }).click();
-  for (const name of ['Leeks', 'Eggs']) {
-    await page.getByPlaceholder('Add a product').fill(name.toLowerCase());
-    await page.getByRole('option', { name }).click();
-  }
+  for (const typed of ['leeks', 'eggs']) await pickProduct(page, typed);
   await page.getByLabel('Leeks in Small').fill('4');
   await expect(page.getByRole('row', { name: /Leeks/ })).toContainText('8 × kg');
   await expect(page.getByRole('row', { name: /Value against price/ })).toContainText(
