@@ -77,6 +77,15 @@ test('a row finds its product by code, else by name and unit, and changes only w
   );
 });
 
+test('curled apostrophes, long dashes and a unit’s full stop make nothing new', async ({
+  coop,
+}) => {
+  const header = 'name;category;unit;price\n';
+  await store(coop, await plan(coop, `${header}Ewe's cheese - aged;Farmers' own;Stk;6`));
+  const { preview } = await plan(coop, `${header}Ewe’s cheese – aged;Farmers’ own;Stk.;6`);
+  expect(preview).toMatchObject({ rows: [], counts: { unchanged: 1 } });
+});
+
 test('fixing a price in yesterday’s export does not bring back what was sold since', async ({
   coop,
 }) => {

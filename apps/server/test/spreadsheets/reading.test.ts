@@ -116,6 +116,15 @@ test.each([
   expect((await added(column('price', cells))).map((each) => each.price_cents)).toEqual(cents);
 });
 
+test('the prices settle whether a count has thousands or decimals', async () => {
+  const list = (price, stock) => `name;price;stock\nLeek;${price};${stock}`;
+  expect(await added(list('2,40 €', '1.200'))).toMatchObject([{ stock: 1200 }]);
+  expect(await added(list('2.40', '1,200'))).toMatchObject([{ stock: 1200 }]);
+  expect(await added(list('2,40', '12,000'))).toMatchObject([{ stock: 12 }]);
+  expect(await refused(list('2.40', '1.200'))).toContain('is not a whole number');
+  expect(await refused(list('2', '1.200'))).toContain('could be read in two ways');
+});
+
 test.each([
   ['tax_rate', ['21', '5,5 %', '0', '0.5%'], [2100, 550, 0, 50]],
   ['stock', ['12', '12,00', '1 200'], [12, 12, 1200]],

@@ -1,13 +1,13 @@
 import { searchKey } from '@food-basket/rules';
 import { newId } from '../../db/ids.ts';
-import { oneLine } from './cells/cell.ts';
+import { plainLine } from './cells/cell.ts';
 
 export interface Named {
   id: string;
   name: string;
 }
 
-const keyOf = (name: string) => searchKey(oneLine(name));
+const keyOf = (name: string) => searchKey(plainLine(name));
 
 /** Categories, pickup points or plans, which a file gives by name, in any case and with or without accents. */
 export function namedRecords<Stored extends Named>(stored: Stored[]) {

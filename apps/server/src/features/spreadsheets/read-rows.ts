@@ -39,6 +39,9 @@ function overflows({ grid, header, lines }: Table): (line: Line) => boolean {
   return ({ cells }) => cells.length > width && !(allEndInSeparator && cells[width] === '');
 }
 
+const cellsOf = ({ lines }: Table, source: Source): Cell[] =>
+  lines.map(({ cells }) => ('fixed' in source ? source.fixed : (cells[source.index] ?? '')));
+
 export function readRows<Values>(
   table: Table,
   sources: Map<ImportField, Source>,
@@ -49,13 +52,13 @@ export function readRows<Values>(
     ({ row }): Row<Values> => ({ row, values: {}, unread: [], faults: [], doubts: [] }),
   );
   const problems: string[] = [];
+  const priceSource = sources.get('price');
+  const prices = priceSource && 'index' in priceSource ? cellsOf(table, priceSource) : [];
 
   for (const [done, [name, source]] of [...sources].entries()) {
     const field = name as keyof Values;
-    const cells: Cell[] = table.lines.map((line) =>
-      'fixed' in source ? source.fixed : (line.cells[source.index] ?? ''),
-    );
-    const read = readers[field](cells);
+    const cells = cellsOf(table, source);
+    const read = readers[field](cells, 'fixed' in source ? [] : prices);
     const values = new Map(
       [...new Set(cells)]
         .filter(Boolean)

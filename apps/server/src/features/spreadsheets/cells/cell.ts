@@ -14,8 +14,11 @@ export class Unreadable {
   }
 }
 
-/** Sees the whole column first, since one cell may settle how the others are spelled. */
-export type Reader<T> = (column: readonly Cell[]) => (cell: Cell) => T | Unreadable;
+/** Sees the whole column first, and the prices beside it, since one cell may settle how others are spelled. */
+export type Reader<T> = (
+  column: readonly Cell[],
+  prices?: readonly Cell[],
+) => (cell: Cell) => T | Unreadable;
 
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 
@@ -30,6 +33,10 @@ export function tidy(text: string): string {
 }
 
 export const oneLine = (text: string) => tidy(text.replace(/\s+/g, ' '));
+
+/** For comparing names: spreadsheets and phones curl quotation marks and lengthen dashes as one types. */
+export const plainLine = (text: string) =>
+  oneLine(text).replace(/[‘’]/g, "'").replace(/[“”„]/g, '"').replace(/[–—]/g, '-');
 
 /** Also takes off the apostrophe with which an export keeps text from running. */
 export const cleanCell = (text: string) => text && tidy(unguard(text));

@@ -39,23 +39,28 @@ function scaled(reader: Reader<number>, scale: 1 | 100, max: number): Reader<num
   };
 }
 
-/** In cents. German and Dutch lists write a round price as "3,-", and French ones write "2€40". */
-export const price = scaled(
-  numbers((text) =>
-    text
-      .replace(CURRENCY, '')
-      .replace(/([.,])[-–]{1,2}$/, '$1')
-      .replace(/^(\d+) ?€ ?(\d\d)$/, '$1,$2'),
-  ),
-  100,
-  MAX_PRICE_CENTS,
-);
+/** German and Dutch lists write a round price as "3,-", and French ones write "2€40". */
+const barePrice = (text: string) =>
+  text
+    .replace(CURRENCY, '')
+    .replace(/([.,])[-–]{1,2}$/, '$1')
+    .replace(/^(\d+) ?€ ?(\d\d)$/, '$1,$2');
 
-export const count = scaled(
+/** In cents. */
+export const price = scaled(numbers(barePrice), 100, MAX_PRICE_CENTS);
+
+const units = scaled(
   numbers((text) => text),
   1,
   MAX_STOCK,
 );
+
+/** Whole numbers cannot show what the point in 1.200 is, but the prices in the same file can. */
+export const count: Reader<number> = (column, prices = []) =>
+  units([
+    ...column,
+    ...[...new Set(prices)].filter((cell) => typeof cell === 'string').map(barePrice),
+  ]);
 
 const hundredths = scaled(
   numbers((text) => text.replace(/ ?%$/, '')),

@@ -1,4 +1,4 @@
-import { oneLine, quoted, Unreadable } from '../cells/cell.ts';
+import { plainLine, quoted, Unreadable } from '../cells/cell.ts';
 import type { StoredProduct } from './stored.ts';
 
 interface Identity {
@@ -8,8 +8,8 @@ interface Identity {
 }
 
 // Accents count here: pâte is not pâté.
-const fold = (text = '') => oneLine(text).toLowerCase();
-const nameKey = ({ name, unit }: Identity) => `${fold(name)}\n${fold(unit).replaceAll(' ', '')}`;
+const fold = (text = '') => plainLine(text).toLowerCase();
+const nameKey = ({ name, unit }: Identity) => `${fold(name)}\n${fold(unit).replace(/ |\.$/g, '')}`;
 
 /** What two rows share when they stand for the same new product. */
 export const identityKey = (row: Identity) => (row.code ? fold(row.code) : nameKey(row));
