@@ -10,6 +10,6 @@ export const ORDER_COLUMNS: Column<Order>[] = [
     header: 'Status',
     value: (order) => STATUSES[statusOf(order)].words,
     cell: (order) => <StatusBadge order={order} />,
-    width: 136,
+    width: 124,
   },
 ];

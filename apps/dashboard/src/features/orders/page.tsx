@@ -20,7 +20,7 @@ import { STATUSES, statusOf } from './status.tsx';
 const COLUMNS: Column<PlacedOrder>[] = [
   { header: 'Client', value: (order) => order.client_name },
   ...ORDER_COLUMNS,
-  { header: 'Actions', cell: (order) => <NextStepButton order={order} />, width: 164 },
+  { header: 'Actions', cell: (order) => <NextStepButton order={order} />, width: 180 },
 ];
 
 const TABLE = { name: 'Orders', columns: COLUMNS, rowKey: ({ id }: PlacedOrder) => id };

@@ -53,6 +53,6 @@ export function BoxLabels({ day }: ReportProps) {
 
 function changesThatFit({ changes }: Box) {
   // A quantity stays on the line of its product.
-  const text = changes.map((change) => change.replace(' ', '\u00a0')).join(', ');
+  const text = changes.map((change) => change.replace(' ', '\u00a0')).join(' · ');
   return text.length > ROOM ? `${changes.length} changes: see the packing sheet` : text;
 }
