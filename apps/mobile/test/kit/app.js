@@ -83,3 +83,9 @@ export const resume = () =>
   act(() => {
     for (const listener of phone.listeners.appState) listener('active');
   });
+
+/** Taps one of `phone.shown`, or one of `phone.scheduled` as if its time had come. */
+export const tapNotification = (request) =>
+  act(() => {
+    for (const listener of phone.listeners.tap) listener({ notification: { request } });
+  });

@@ -2,4 +2,4 @@ export { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 export * from './app';
 export { startCoop } from './coop';
 export * from './network';
-export { phone } from './phone';
+export { phone, setPhoneClock } from './phone';

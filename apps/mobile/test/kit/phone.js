@@ -13,6 +13,8 @@ const fresh = () => ({
   /** The pages that went to the print sheet. */
   printed: [],
   online: true,
+  /** How far its clock is from the real one. */
+  clockOffsetMs: 0,
   /** Every request of the app's, as `POST /orders/place`, with its headers. */
   requests: [],
   faults: [],
@@ -30,4 +32,12 @@ export function listen(kind, listener) {
   const listeners = phone.listeners[kind];
   listeners.add(listener);
   return { remove: () => listeners.delete(listener) };
+}
+
+const realNow = Date.now;
+Date.now = () => realNow() + phone.clockOffsetMs;
+
+/** The clock runs on from there. Timers stay real, as they must for a real server's answers. */
+export function setPhoneClock(instant) {
+  phone.clockOffsetMs = Date.parse(instant) - realNow();
 }
