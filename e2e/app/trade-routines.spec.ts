@@ -91,7 +91,7 @@ test('the app speaks the browser’s language until another is chosen in Profile
   const { chef, press, see, openTab, text } = await setUpKitchen(coop, page);
   await page.goto('/app/');
   await page.getByLabel('Correo electrónico').fill(chef.email);
-  await page.getByLabel('Contraseña').fill(chef.password);
+  await page.getByRole('textbox', { name: 'Contraseña' }).fill(chef.password);
   await press('Iniciar sesión', 'Añadir Leeks', 'Aceptar', 'Realizar pedido');
   await see('Pedido realizado para el martes, 29 de septiembre');
   await see('2,00 €');

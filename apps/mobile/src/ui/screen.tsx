@@ -1,7 +1,7 @@
-import { router, useFocusEffect, useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Read } from '@/data/use-read';
@@ -36,7 +36,7 @@ export function Screen({ title, subtitle, back, read, actions, footer, children 
   const { top, bottom, left, right } = useSafeAreaInsets();
   const focused = useIsFocused();
   const stacked = useStacked();
-  useRefreshOnReturn(read?.refresh);
+  useRefreshOnReturn(focused, read?.refresh);
 
   return (
     <KeyboardAvoidingView
@@ -94,14 +94,11 @@ export function Screen({ title, subtitle, back, read, actions, footer, children 
   );
 }
 
-function useRefreshOnReturn(refresh?: () => unknown) {
-  const latest = useRef(refresh);
-  latest.current = refresh;
-  const visited = useRef(false);
-  useFocusEffect(
-    useCallback(() => {
-      if (visited.current) latest.current?.();
-      visited.current = true;
-    }, []),
-  );
+// The router's `useFocusEffect` can skip a screen's first focus, so it cannot tell a return.
+function useRefreshOnReturn(focused: boolean, refresh?: () => unknown) {
+  const wasFocused = useRef(focused);
+  useEffect(() => {
+    if (focused && !wasFocused.current) refresh?.();
+    wasFocused.current = focused;
+  });
 }
