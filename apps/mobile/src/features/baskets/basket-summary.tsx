@@ -8,7 +8,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useFormats } from '@/data/use-formats';
-import { useRead } from '@/data/use-read';
+import { addressAndHours, usePickupPoint } from '@/features/profile/pickup-points';
 import { Badge } from '@/ui/badge';
 import { Callout } from '@/ui/callout';
 import { Card } from '@/ui/card';
@@ -25,9 +25,7 @@ export function BasketSummary({ basket }: { basket: BasketDetail }) {
   const { money } = useFormats();
   const [moving, setMoving] = useState(false);
   const deadline = useDeadline(basket);
-  const point = useRead('listPickupPoints').data?.items.find(
-    ({ id }) => id === basket.pickup_point_id,
-  );
+  const point = usePickupPoint(basket.pickup_point_id);
   if (basket.status === 'cancelled')
     return <Callout tone="neutral" title={t('cancelled')} details={[deadline]} />;
 
@@ -48,7 +46,7 @@ export function BasketSummary({ basket }: { basket: BasketDetail }) {
       <MenuRow
         icon={MapPin}
         label={basket.pickup_point_name ?? t('noPickupPoint')}
-        detail={[point?.address, point?.opening_hours].filter(Boolean).join(' · ')}
+        detail={addressAndHours(point)}
         onPress={isOpen(basket) ? () => setMoving(true) : undefined}
       />
       {basket.credit_cents > 0 && (

@@ -1,7 +1,7 @@
 import type { Basket } from '@food-basket/api';
 import { useRead } from '@/data/use-read';
 import { useWrite } from '@/data/use-write';
-import { pickupPointOptions } from '@/features/profile/pickup-point-options';
+import { pickupPointOptions } from '@/features/profile/pickup-points';
 import { Choices } from '@/ui/choices';
 import { Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';

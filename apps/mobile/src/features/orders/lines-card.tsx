@@ -1,3 +1,4 @@
+import type { Allergen } from '@food-basket/rules';
 import type { ReactNode } from 'react';
 import { useFormats } from '@/data/use-formats';
 import { LineRow } from '@/features/pos/line-row';
@@ -26,16 +27,18 @@ export function LinesCard({ total, children }: { total: number; children: ReactN
   );
 }
 
-type Props = { catalog?: Catalog; line: Line; warning?: string };
+type Props = { catalog?: Catalog; line: Line; warning?: string; allergens?: Allergen[] };
 
-export function FixedLine({ catalog, line, warning }: Props) {
+export function FixedLine({ catalog, line, warning, allergens }: Props) {
   const { money, pricePer } = useFormats();
+  const product = catalog?.find(line.product_id);
   const price = pricePer(line.unit_price_cents, line.unit);
   return (
     <LineRow
       name={line.name}
-      picture={catalog?.pictureOf(catalog.find(line.product_id)) ?? null}
+      picture={catalog?.pictureOf(product) ?? null}
       detail={`${line.qty} × ${price}`}
+      allergens={allergens ?? product?.allergens}
       note={line.note}
       warning={warning}
       end={

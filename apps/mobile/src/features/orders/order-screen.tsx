@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useFormats } from '@/data/use-formats';
 import { useRead } from '@/data/use-read';
 import { useCatalog } from '@/features/pos/use-catalog';
+import { addressAndHours, usePickupPoint } from '@/features/profile/pickup-points';
 import { RepeatButton } from '@/features/standing-orders/repeat-button';
 import { Callout } from '@/ui/callout';
 import { Card } from '@/ui/card';
@@ -12,7 +13,7 @@ import { Scroll } from '@/ui/list';
 import { MenuRow } from '@/ui/menu-row';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
-import { Heading } from '@/ui/text';
+import { Heading, Text } from '@/ui/text';
 import { useStacked } from '@/ui/theme';
 import { DuplicateButton } from './duplicate-button';
 import { LinesCard } from './lines-card';
@@ -67,9 +68,15 @@ export function OrderScreen() {
 function StatusCard({ order }: { order: OrderDetail }) {
   const t = useTexts();
   const { day, dayAndTime } = useFormats();
+  const point = usePickupPoint(order.pickup_point_id);
   return (
-    <Card>
-      <OrderBadge order={order} />
+    <Card testID="order-status">
+      <Row wrap spread>
+        <OrderBadge order={order} />
+        <Text variant="caption" color="muted">
+          {t('placedAt', { time: dayAndTime(order.dated_local) })}
+        </Text>
+      </Row>
       {order.pickup_date && <Heading>{t('pickupOn', { day: day(order.pickup_date) })}</Heading>}
       {order.voided_at ? (
         <Callout tone="bad" title={t('voidedHint')} />
@@ -79,7 +86,7 @@ function StatusCard({ order }: { order: OrderDetail }) {
       <MenuRow
         icon={MapPin}
         label={order.pickup_point_name ?? ''}
-        detail={t('placedAt', { time: dayAndTime(order.dated_local) })}
+        detail={addressAndHours(point)}
       />
     </Card>
   );

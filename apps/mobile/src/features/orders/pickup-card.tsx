@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useFormats } from '@/data/use-formats';
+import { addressAndHours } from '@/features/profile/pickup-points';
 import { Callout } from '@/ui/callout';
 import { Card } from '@/ui/card';
 import { Chip, ChipRow } from '@/ui/chips';
@@ -25,11 +26,7 @@ export function PickupCard({ known, point, date, choose }: ReturnType<typeof use
   }
   return (
     <Card style={{ overflow: 'hidden' }}>
-      <MenuRow
-        icon={MapPin}
-        label={point.name}
-        detail={[point.address, point.opening_hours].filter(Boolean).join('\n')}
-      />
+      <MenuRow icon={MapPin} label={point.name} detail={addressAndHours(point)} />
       {date ? (
         <ChipRow label={t('pickupDate')}>
           {point.pickup_dates.map((open) => (

@@ -1,6 +1,5 @@
 import type { OrderLine } from '@food-basket/api';
 import type { Catalog } from '@/features/pos/use-catalog';
-import { Allergens } from '@/features/products/product-facts';
 import { FixedLine } from './lines-card';
 import { useTexts } from './texts';
 
@@ -26,10 +25,10 @@ export function SuppliedLine({ catalog, line }: { catalog?: Catalog; line: Order
             unit_price_cents: line.substitute_price_cents ?? 0,
             note: null,
           }}
+          allergens={line.substitute_allergens}
           warning={t('substitute', { name: line.name })}
         />
       )}
-      <Allergens allergens={line.substitute_allergens ?? []} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Choices } from '@/ui/choices';
 import { Loading } from '@/ui/states';
 import { Heading, Text } from '@/ui/text';
 import { showSuccess } from '@/ui/toast';
-import { pickupPointOptions } from './pickup-point-options';
+import { pickupPointOptions } from './pickup-points';
 import { useTexts } from './texts';
 import { useUpdateProfile } from './use-update-profile';
 
