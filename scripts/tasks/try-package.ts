@@ -54,12 +54,16 @@ export async function tryPackage([source = 'file']: string[]) {
     const call = await signIn(url, 'staff@example.org', 'a-long-password');
     // This one needs the worker's bundle.
     await call('POST', '/staff/backups');
+    for (const list of ['windows-semicolons.csv', 'workbook.xlsx'])
+      command(['import', 'products', join(root, 'apps/server/test/spreadsheets/files', list)]);
     command(['backup', 'coop.sqlite.gz']);
   });
   command(['restore', 'coop.sqlite.gz']);
-  assert.match(command(['export', 'people']), /^\W?email,name,role/);
+  assert.match(command(['export', 'products']), /^Jalapeño,Peppers,100 g,2\.40,8,/m);
   console.log(command(['check']));
-  console.log(`Installed from ${from}: demo, serve, backup, restore, export and check work`);
+  console.log(
+    `Installed from ${from}: demo, serve, import, backup, restore, export and check work`,
+  );
 }
 
 async function serving(name: string, shell: object, work: (url: string) => Promise<void>) {
