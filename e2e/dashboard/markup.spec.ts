@@ -1,8 +1,10 @@
-import { readFileSync } from 'node:fs';
+import { read } from '@e965/xlsx';
+import { parse } from 'csv-parse/sync';
 import { addMarkupEverywhere } from '../../apps/server/test/kit/markup.ts';
 import { demoPerson, expect, signInToApp, signInToDashboard, test } from '../kit/index.ts';
+import { exportWith } from './exports.ts';
 
-test.use({ coopOptions: { demo: 'small' } });
+test.use({ coopOptions: { demo: 'small' }, reducedMotion: 'reduce' });
 test.beforeEach(({ coop }) => addMarkupEverywhere(coop));
 
 const AS_TEXT = '<img src=x id=injected>';
@@ -10,31 +12,68 @@ const AS_TEXT = '<img src=x id=injected>';
 /** Counts the elements that people's text has become, on screen or only on paper. */
 const injected = (page) => page.locator('#injected').count();
 
-test('markup stays text on every page of the dashboard, in print and in an export', async ({
+async function expectExportsAsText(button) {
+  const name = await button.getAttribute('aria-label');
+  const csv = parse(await exportWith(button, 'CSV'), { bom: true });
+  const [sheet] = Object.values(read(await exportWith(button, 'XLSX'), { dense: true }).Sheets);
+  const cells = sheet['!data'].flat();
+  const withMarkup = (texts) => texts.filter((text) => String(text).includes(AS_TEXT)).length;
+  expect(csv.length, name).toBeGreaterThan(1);
+  expect(sheet['!data'], name).toHaveLength(csv.length);
+  expect(withMarkup(cells.map((cell) => cell.v)), name).toBe(withMarkup(csv.flat()));
+  expect(
+    csv.flat().filter((text) => /^[=+@]|^-\D/.test(text)),
+    name,
+  ).toEqual([]);
+  expect(
+    cells.filter((cell) => cell.f),
+    name,
+  ).toEqual([]);
+}
+
+/** Checks the open page and each of its exports, and tells whether it shows any markup. */
+async function expectPageAsText(page) {
+  const main = page.getByRole('main');
+  await expect(main.getByRole('heading', { level: 1 }).first()).toBeVisible();
+  await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
+  expect(await injected(page), page.url()).toBe(0);
+  const buttons = await main.getByRole('button', { name: /^Export/ }).all();
+  if ((await main.getByRole('table').count()) > 0) expect(buttons, page.url()).not.toEqual([]);
+  for (const button of buttons) await expectExportsAsText(button);
+  return (await main.textContent()).includes(AS_TEXT);
+}
+
+test('every list of the dashboard exports, and markup stays text on its page and in its files', async ({
   page,
 }) => {
-  await signInToDashboard(page, demoPerson('staff'));
+  test.slow();
+  await signInToDashboard(page, demoPerson('staff'), '/admin/handbook');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Handbook');
   const links = page.getByRole('navigation', { name: 'Pages' }).getByRole('link');
-  await expect(links.first()).toBeVisible();
-  const main = page.getByRole('main');
   let pagesWithMarkup = 0;
   for (const link of await links.all()) {
+    const before = await page.title();
     await link.click();
-    await expect(link).toHaveAttribute('aria-current', 'page');
-    await expect(main.getByRole('heading', { level: 1 }).first()).toBeVisible();
-    await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
-    expect(await injected(page), page.url()).toBe(0);
-    if ((await main.textContent()).includes(AS_TEXT)) pagesWithMarkup += 1;
+    await expect(page).not.toHaveTitle(before);
+    if (await expectPageAsText(page)) pagesWithMarkup += 1;
   }
-  expect(pagesWithMarkup).toBeGreaterThanOrEqual(8);
+  expect(pagesWithMarkup).toBeGreaterThanOrEqual(10);
+});
 
-  await page.goto('/admin/products');
-  await page.getByRole('button', { name: 'Export' }).click();
-  const downloading = page.waitForEvent('download');
-  await page.getByRole('menuitem', { name: /CSV/ }).first().click();
-  const csv = readFileSync(await (await downloading).path(), 'utf8');
-  expect(csv).toContain(AS_TEXT);
-  expect(csv).not.toMatch(/(^|,)"?=1\+1/m);
+test('every packing report exports, and markup stays text in print and in its files', async ({
+  page,
+  coop,
+}) => {
+  const { items } = await coop.staff.call('listPackingDays');
+  const { date } = items.find(({ baskets, orders }) => baskets > 0 && orders > 0);
+  await signInToDashboard(page, demoPerson('staff'), `/admin/packing?date=${date}`);
+  const reports = page.getByRole('radiogroup', { name: 'Report' }).locator('label');
+  await expect(reports.first()).toBeVisible();
+  for (const report of await reports.all()) {
+    await report.click();
+    await expect(page.getByLabel(`Export ${await report.textContent()}`)).toBeVisible();
+    expect(await expectPageAsText(page)).toBe(true);
+  }
 });
 
 for (const [who, list, screens] of [

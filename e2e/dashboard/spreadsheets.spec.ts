@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { IMPORT_LIMITS } from '@food-basket/api/staff';
 import { PRICE_LIST, priceListOf, samplePath } from '../../apps/server/test/spreadsheets/kit.ts';
 import { expect, expectAccessible, screenshot, signInToDashboard, test } from '../kit/index.ts';
+import { exportWith } from './exports.ts';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const previewRow = (page, text) =>
@@ -15,13 +15,6 @@ async function paste(page, cells) {
   await page.getByLabel('Cells to import').click();
   await page.evaluate((text) => navigator.clipboard.writeText(text), cells);
   await page.keyboard.press('ControlOrMeta+v');
-}
-
-async function download(page, format) {
-  await button(page, 'Export products').click();
-  const downloading = page.waitForEvent('download');
-  await page.getByRole('menuitem', { name: format }).click();
-  return readFileSync(await (await downloading).path());
 }
 
 test('another program’s list is matched and imported, and its exports import unchanged', async ({
@@ -62,7 +55,8 @@ test('another program’s list is matched and imported, and its exports import u
 
   await button(page, 'Import another').click();
   for (const format of ['CSV', 'XLSX']) {
-    await choose(page, named(`export.${format}`, await download(page, format)));
+    const file = await exportWith(button(page, 'Export products'), format);
+    await choose(page, named(`export.${format}`, file));
     await expect(page.getByText('There is nothing to change.')).toBeVisible();
     await expect(page.getByRole('main')).toContainText(/Unchanged\s*4/);
     await button(page, 'Choose another').click();
