@@ -38,6 +38,16 @@ describe('generation', () => {
     ]);
   });
 
+  test('more members than one transaction takes all have their baskets with the answer', async ({
+    coop,
+  }) => {
+    const members = await Promise.all(Array.from({ length: 110 }, () => coop.addMember()));
+    await setPlan(coop, members, await addPlan(coop));
+    expect(await Promise.all(members.map(datesOf))).toEqual(
+      members.map(() => [...OCTOBER, ...NOVEMBER]),
+    );
+  });
+
   test('a fortnightly plan delivers in every other week, between the membership’s dates', async ({
     coop,
   }) => {

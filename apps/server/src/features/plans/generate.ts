@@ -4,7 +4,6 @@ import { type Context, read, write } from '../../context.ts';
 import { chunks, insertAll } from '../../db/bulk.ts';
 import { newId } from '../../db/ids.ts';
 import type { Services } from '../../services.ts';
-import type { Progress } from '../../worker/tasks.ts';
 import { skipAwayBaskets } from '../baskets/away.ts';
 import { cancelBaskets } from '../baskets/cancel-baskets.ts';
 import { followClosures } from '../baskets/follow-closures.ts';
@@ -15,7 +14,7 @@ import { type Differences, prepareComparison } from './compare.ts';
 import { fillBaskets } from './fill-baskets.ts';
 import type { Terms } from './schedule.ts';
 
-const MEMBERS_PER_TRANSACTION = 100;
+export const MEMBERS_PER_TRANSACTION = 100;
 
 /**
  * Makes these members' baskets follow their plans: adds, changes and removes those that are before
@@ -51,17 +50,22 @@ export async function generateBaskets(
   }
 }
 
-/** The same for everyone, in short transactions. It writes nothing where nothing differs. */
-export async function generateAllBaskets(services: Services, onProgress?: Progress): Promise<void> {
-  const members = await read(services, allMembers);
+/** The same in short transactions. It writes nothing where nothing differs. */
+export async function generateBasketsInSteps(
+  services: Services,
+  memberIds: readonly string[],
+  actorId: string | null = null,
+): Promise<void> {
   const compare = await read(services, prepareComparison);
-  const groups = chunks(members, MEMBERS_PER_TRANSACTION);
-  for (const [done, ids] of groups.entries()) {
-    onProgress?.(done, groups.length);
+  for (const ids of chunks(memberIds, MEMBERS_PER_TRANSACTION)) {
     if (Object.values(await compare(ids)).some((baskets) => baskets.length > 0))
-      await write(services, (context) => generateBaskets(context, ids));
+      await write(services, (context) => generateBaskets(context, ids), { actorId });
     await setImmediate();
   }
+}
+
+export async function generateAllBaskets(services: Services): Promise<void> {
+  await generateBasketsInSteps(services, await read(services, allMembers));
 }
 
 async function allMembers({ tx }: Context): Promise<string[]> {

@@ -6,7 +6,7 @@ import { found, wrongField } from '../../refusals.ts';
 import { byName } from '../../texts/by-name.ts';
 import type { NoticeContent } from '../notices/kinds/index.ts';
 import { notify } from '../notices/send-notices.ts';
-import { generateBaskets } from './generate.ts';
+import type { StoredChange } from './change-and-follow.ts';
 import { activeMemberships } from './read-memberships.ts';
 
 /** For each plan, the members who have it today or will have it. */
@@ -59,7 +59,7 @@ export async function updatePlan(
   context: Context,
   id: string,
   changes: PlanChanges,
-): Promise<Plan> {
+): Promise<StoredChange<Plan>> {
   const { tx, today } = context;
   const before = found(
     await tx.selectFrom('plan').selectAll().where('id', '=', id).executeTakeFirst(),
@@ -74,7 +74,6 @@ export async function updatePlan(
     .where('id', '=', id)
     .execute();
   const members = (await membersByPlan(context)).get(id) ?? [];
-  await generateBaskets(context, members);
 
   const tell = (content: NoticeContent) =>
     notify(
@@ -96,5 +95,5 @@ export async function updatePlan(
     });
   if (rhythm(plan) !== rhythm(before))
     await tell({ kind: 'plan_rescheduled', params: { plan: plan.name } });
-  return { ...plan, members: members.length };
+  return { answer: { ...plan, members: members.length }, memberIds: members };
 }

@@ -1,7 +1,6 @@
 import type { Context } from '../../context.ts';
 import { chunks, insertAll } from '../../db/bulk.ts';
 import { wrongField } from '../../refusals.ts';
-import { generateBaskets } from './generate.ts';
 
 export interface MembershipChange {
   member_id: string;
@@ -12,20 +11,8 @@ export interface MembershipChange {
   end_date?: string | null | undefined;
 }
 
-/** Sets members' plans, and their baskets with them. */
-export async function setMemberships(
-  context: Context,
-  changes: readonly MembershipChange[],
-): Promise<void> {
-  await storeMemberships(context, changes);
-  await generateBaskets(
-    context,
-    changes.map((change) => change.member_id),
-  );
-}
-
 /**
- * Sets members' plans only; `generateAllBaskets` then makes the baskets in short transactions.
+ * Sets members' plans only; `generateBaskets` then makes their baskets follow.
  * The same plan again corrects its dates. Another plan takes over on its start date.
  */
 export async function storeMemberships(
