@@ -11,6 +11,6 @@ export type Task<Input, Result> = (
 
 /** Each is imported only in the worker that runs it, so the server never loads its libraries. */
 export const tasks = {
-  backUp: async () => (await import('../features/backups/backup-folder.ts')).keepBackup,
+  takeSnapshot: async () => (await import('../features/backups/take-snapshot.ts')).takeSnapshot,
   planImport: async () => (await import('../features/spreadsheets/plan-import.ts')).planImport,
 } satisfies Record<string, () => Promise<Task<never, unknown>>>;

@@ -4,6 +4,7 @@ import { BACKUP_KINDS, type Backup } from '@food-basket/api/staff';
 import type { Config } from '../../config.ts';
 import type { Services } from '../../services.ts';
 import { DAY_MS } from '../../time.ts';
+import type { TakeSnapshot } from './take-snapshot.ts';
 import { UNFINISHED, writeBackup } from './write-backup.ts';
 
 const NAME = new RegExp(
@@ -33,7 +34,11 @@ export async function listBackups(config: Config): Promise<Backup[]> {
 }
 
 /** Backs up into the data folder, and only then drops the oldest of that kind. Returns the file. */
-export async function keepBackup(services: Services, kind: Backup['kind']): Promise<string> {
+export async function keepBackup(
+  services: Services,
+  kind: Backup['kind'],
+  take?: TakeSnapshot,
+): Promise<string> {
   const { config, clock } = services;
   const inFolder = (name: string) => join(backupFolder(config), name);
   for (const name of await namesInFolder(config)) {
@@ -42,7 +47,7 @@ export async function keepBackup(services: Services, kind: Backup['kind']): Prom
   }
 
   const name = `${clock().toISOString().replaceAll(':', '-')}-${kind}.sqlite.gz`;
-  await writeBackup(services, inFolder(name));
+  await writeBackup(services, inFolder(name), take);
 
   const earlier = (await listBackups(config)).filter((it) => it.kind === kind && it.name !== name);
   const kept = kind === 'daily' ? config.dailyBackups : KEPT;

@@ -5,7 +5,7 @@ import { read } from '../../context.ts';
 import { codeOf } from '../../faults.ts';
 import type { Services } from '../../services.ts';
 import { MINUTE_MS, toWallTime } from '../../time.ts';
-import { runInWorker } from '../../worker/run-in-worker.ts';
+import { backUpWhileServing } from './back-up-while-serving.ts';
 import { listBackups, removeIfOlder } from './backup-folder.ts';
 
 /** A claim that is this old belongs to a process that died. */
@@ -32,7 +32,7 @@ export async function backUpDaily(services: Services): Promise<void> {
     throw error;
   }
   try {
-    if (await isDue(services)) await runInWorker(services, 'backUp', 'daily');
+    if (await isDue(services)) await backUpWhileServing(services, 'daily');
   } finally {
     await rm(claim, { recursive: true, force: true });
   }

@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { join } from 'node:path';
 import type { Routes } from '../../http/handler.ts';
 import { found } from '../../refusals.ts';
-import { runInWorker } from '../../worker/run-in-worker.ts';
+import { backUpWhileServing } from './back-up-while-serving.ts';
 import { backupFolder, listBackups } from './backup-folder.ts';
 
 /** Presses that come while a backup is being made wait for that one. */
@@ -22,7 +22,7 @@ export const backupRoutes = {
     async direct({ services, write }) {
       const making =
         underWay.get(services) ??
-        runInWorker(services, 'backUp', 'manual').finally(() => underWay.delete(services));
+        backUpWhileServing(services, 'manual').finally(() => underWay.delete(services));
       underWay.set(services, making);
       await making;
       return write(async () => ({}));
