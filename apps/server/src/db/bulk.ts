@@ -5,23 +5,36 @@ import type { Tables } from './tables/index.ts';
 
 /** Keeps a statement well inside both databases' limits on parameters. */
 export function chunks<T>(items: readonly T[], size = 500): T[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
+  const all = [];
+  for (let start = 0; start < items.length; start += size)
+    all.push(items.slice(start, start + size));
+  return all;
 }
 
-const statements = new LRUCache<
-  string,
-  string,
-  { into: string; rows: number; columns: number; isNumbered: boolean }
->({
+interface InsertShape {
+  table: string;
+  columns: string[];
+  rows: number;
+  orUpdateBy: string | undefined;
+  isNumbered: boolean;
+}
+
+function insertSql({ table, columns, rows, orUpdateBy, isNumbered }: InsertShape) {
+  const slots = Array.from({ length: rows * columns.length }, (_, index) =>
+    isNumbered ? `$${index + 1}` : '?',
+  );
+  const values = chunks(slots, columns.length).join('), (');
+  const insert = `insert into "${table}" ("${columns.join('", "')}") values (${values})`;
+  if (!orUpdateBy) return insert;
+  const updates = columns
+    .filter((name) => name !== orUpdateBy)
+    .map((name) => `"${name}" = excluded."${name}"`);
+  return `${insert} on conflict ("${orUpdateBy}") do update set ${updates.join(', ')}`;
+}
+
+const inserts = new LRUCache<string, string, InsertShape>({
   max: 100,
-  memoMethod(_key, _stale, { context: { into, rows, columns, isNumbered } }) {
-    const slots = Array.from({ length: rows * columns }, (_, index) =>
-      isNumbered ? `$${index + 1}` : '?',
-    );
-    return `${into}(${chunks(slots, columns).join('), (')})`;
-  },
+  memoMethod: (_key, _stale, { context }) => insertSql(context),
 });
 
 /**
@@ -36,24 +49,14 @@ export async function insertAll<T extends keyof Tables>(
   { orUpdateBy }: { orUpdateBy?: keyof Tables[T] & string } = {},
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}) as (keyof Insertable<Tables[T]> & string)[];
-  const updates = columns
-    .filter((name) => name !== orUpdateBy)
-    .map((name) => `"${name}" = excluded."${name}"`);
-  const orUpdate = orUpdateBy
-    ? ` on conflict ("${orUpdateBy}") do update set ${updates.join(', ')}`
-    : '';
+  const isNumbered = isPostgres(tx);
   for (const chunk of chunks(rows, 200)) {
     const values = [];
     for (const row of chunk) for (const column of columns) values.push(row[column] ?? null);
-    const into = `insert into "${table}" ("${columns.join('", "')}") values `;
-    const context = {
-      into,
-      rows: chunk.length,
-      columns: columns.length,
-      isNumbered: isPostgres(tx),
-    };
-    const statement = statements.memo(`${context.isNumbered} ${chunk.length} ${into}`, { context });
-    await tx.executeQuery(CompiledQuery.raw(statement + orUpdate, values));
+    const insert = inserts.memo(`${table} ${columns} ${chunk.length} ${orUpdateBy} ${isNumbered}`, {
+      context: { table, columns, rows: chunk.length, orUpdateBy, isNumbered },
+    });
+    await tx.executeQuery(CompiledQuery.raw(insert, values));
   }
 }
 

@@ -1,4 +1,5 @@
 import type { Closure, NewClosure } from '@food-basket/api/staff';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { newId } from '../../db/ids.ts';
 import { found } from '../../refusals.ts';
@@ -10,14 +11,15 @@ import { voidOrders } from '../orders/void-orders.ts';
 import { findHits } from './hits.ts';
 
 /** Each closure with the baskets that it cancelled and that could still come back. */
-function withWaitingBaskets({ tx, now, today }: Context) {
+function withWaitingBaskets({ tx, now }: Context) {
+  // Given the bare column, SQLite would index every basket by it rather than go by the dates.
+  const cause = sql<string>`coalesce(cancel_cause, '')`;
   return tx
     .selectFrom('closure')
     .innerJoin('basket', (join) =>
       join.onRef('delivery_date', '>=', 'from_date').onRef('delivery_date', '<=', 'to_date'),
     )
-    .where('delivery_date', '>=', today)
-    .where('cancel_cause', '=', 'closure')
+    .where(cause, '=', 'closure')
     .where('edit_cutoff', '>', now)
     .where((eb) =>
       eb('closure.pickup_point_id', 'is', null).or(
