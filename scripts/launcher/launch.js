@@ -4,8 +4,11 @@ import { constants } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { condaPrograms } from './conda.js';
 
-/** Under load V8 would let its space for new objects grow to 128 MB, and be no faster for it. */
-const MEMORY_FLAG = '--max-semi-space-size=8';
+/** Given the room, V8 keeps 128 MB for new objects, and lets its heap grow fourfold between collections. */
+const MEMORY_FLAGS = ['--max-semi-space-size=4', '--heap-growing-percent=30'];
+
+/** Without this, glibc lets every thread that has hashed a password keep those 19 MB for good. */
+const env = { MALLOC_MMAP_THRESHOLD_: String(64 * 1024), ...process.env };
 
 /**
  * Argon2 came to node:crypto in 24.7.
@@ -22,9 +25,9 @@ export function isNewEnough(version) {
  */
 export async function launch(entry) {
   if (!isNewEnough(process.versions.node)) return relaunch();
-  if (!process.execArgv.includes(MEMORY_FLAG) && process.platform !== 'win32') {
-    const { execPath, execArgv, argv } = process;
-    process.execve?.(execPath, [execPath, MEMORY_FLAG, ...execArgv, ...argv.slice(1)], process.env);
+  const { execPath, execArgv, argv } = process;
+  if (!MEMORY_FLAGS.every((flag) => execArgv.includes(flag)) && process.platform !== 'win32') {
+    process.execve?.(execPath, [execPath, ...MEMORY_FLAGS, ...execArgv, ...argv.slice(1)], env);
   }
   process.env.PATH = `${dirname(process.execPath)}${delimiter}${process.env.PATH}`;
   // A launcher that is killed outright must not leave a server behind.
@@ -42,7 +45,8 @@ function relaunch() {
     );
     process.exit(1);
   }
-  const child = spawn(join(programs, 'node'), [MEMORY_FLAG, ...process.argv.slice(1)], {
+  const child = spawn(join(programs, 'node'), [...MEMORY_FLAGS, ...process.argv.slice(1)], {
+    env,
     stdio: ['inherit', 'inherit', 'inherit', 'ipc'],
   });
   for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {

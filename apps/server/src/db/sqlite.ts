@@ -21,6 +21,8 @@ export function openSqliteFile(file: string): Database {
   // The queue waits for the lock itself, since SQLite's own wait would block the process.
   writing.pragma('busy_timeout = 0');
   reading.pragma('query_only = ON');
+  // Every commit empties this cache, so more than 2 MB would only hold memory.
+  reading.pragma('cache_size = -2000');
 
   // Pages that every order touches are copied out of the log once, rather than after each batch.
   writing.pragma('wal_autocheckpoint = 10000');

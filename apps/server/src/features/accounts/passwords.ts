@@ -12,14 +12,17 @@ const COST: Cost = { memory: 19_456, passes: 2, parallelism: 1 };
 const OUR_OWN_WORDS = /^[\W\d]*(food\W?(basket|co-?op)|baskets?|co-?op(erative)?)[\W\d]*$/i;
 const STORED = /^\$argon2id\$v=19\$m=(\d+),t=(\d+),p=(\d+)\$([^$]+)\$([^$]+)$/;
 
+/** Two hashes at a time leave half of Node's threads to files and compression. */
+const lanes: Promise<unknown>[] = [Promise.resolve(), Promise.resolve()];
+
 function derive(password: string, nonce: Buffer, cost: Cost): Promise<Buffer> {
   // Keyboards differ in how they compose an accent.
-  return promisify(argon2)('argon2id', {
-    message: password.normalize('NFC'),
-    nonce,
-    tagLength: 32,
-    ...cost,
-  });
+  const message = password.normalize('NFC');
+  const hash = Promise.allSettled([lanes.shift()]).then(() =>
+    promisify(argon2)('argon2id', { message, nonce, tagLength: 32, ...cost }),
+  );
+  lanes.push(hash);
+  return hash;
 }
 
 const encode = (bytes: Buffer) => bytes.toString('base64').replace(/=+$/, '');
