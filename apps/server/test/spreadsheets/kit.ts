@@ -41,10 +41,10 @@ export async function plan(coop, file, options?) {
   return { ...planned.changes, preview: planned.preview };
 }
 
-export function store({ services }, { preview, ...changes }) {
+export function store({ services }, { preview, ...changes }, report = (_progress) => {}) {
   return applyImport(
     services,
     { preview, changes },
-    { write: (work) => write(services, work), report() {} },
+    { write: (work) => write(services, work), report },
   );
 }

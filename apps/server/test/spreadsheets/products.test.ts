@@ -143,3 +143,12 @@ test('a sale between reading a file and storing it is not overwritten', async ({
   expect(await refusal(store(coop, changes))).toMatchObject({ product_ids: [leeks.id] });
   expect(await coop.stockOf(leeks)).toBe(37);
 });
+
+test('a long list reports its progress while it is stored', async ({ coop }) => {
+  const rows = Array.from({ length: 1999 }, (_, index) => `Product ${index},2`);
+  const percents = [];
+  const changes = await plan(coop, ['name,price', ...rows].join('\n'));
+  await store(coop, changes, ({ percent }) => percents.push(percent));
+  expect(percents).toEqual([0, 50, 100]);
+  expect(await priceListOf(coop)).toHaveLength(1999);
+});

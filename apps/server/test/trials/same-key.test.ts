@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { contents } from '../kit/contents.ts';
+import { PASSWORD } from '../kit/index.ts';
 import { exampleOf } from './kit/examples.ts';
 import { routesWhere, sharedCoop } from './kit/routes.ts';
 import { send } from './kit/send.ts';
@@ -9,6 +10,8 @@ const coop = sharedCoop();
 /** Sends a fresh example with one key, and says how many rows each table gained. */
 async function sendAtOnce(name, times) {
   const { endpoint, request, owner } = await exampleOf(coop, name);
+  // Without one, the answer would hold an invitation's secret.
+  if (name === 'createPerson') request.body.password = PASSWORD;
   const before = await contents(coop.services.db.reader);
   const answers = await Promise.all(
     Array.from({ length: times }, () =>
@@ -29,7 +32,7 @@ const writes = routesWhere(
     method !== 'GET' && access !== 'anyone' && !secret && !readOnly && path !== '/auth/sign-out',
 );
 
-test.each(writes)(
+test.each([...writes, 'createPerson'])(
   '%s, sent 20 times at once with one key, has one effect and one answer',
   async (name) => {
     const once = await sendAtOnce(name, 1);

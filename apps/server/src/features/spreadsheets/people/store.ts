@@ -38,7 +38,7 @@ export async function storePeople(context: Context, changes: PeopleChanges, inSt
       { orUpdateBy: 'id' },
     );
 
-  await insertAll(tx, 'pickup_point', changes.pickupPoints);
+  await inSteps(changes.pickupPoints, (some) => insertAll(tx, 'pickup_point', some));
   await inSteps(changes.added, async (some) => {
     await insertAll(
       tx,

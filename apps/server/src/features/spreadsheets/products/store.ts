@@ -27,10 +27,9 @@ export async function storeProducts(context: Context, changes: ProductChanges, i
   if (moved.length > 0) throw stockMoved(moved);
 
   const lastSort = (await listCategories(context)).at(-1)?.sort ?? 0;
-  await insertAll(
-    tx,
-    'category',
+  await inSteps(
     changes.categories.map((category, index) => ({ ...category, sort: lastSort + index + 1 })),
+    (some) => insertAll(tx, 'category', some),
   );
   await inSteps(changes.changed, (some) => insertAll(tx, 'product', some, { orUpdateBy: 'id' }));
   await inSteps(changes.added, async (some) => {
