@@ -1,3 +1,4 @@
+import { record } from '../../apps/server/test/kit/billing.ts';
 import {
   expect,
   expectAccessible,
@@ -35,8 +36,12 @@ test('staff close a month and record a payment, and the member reads and prints 
   await page.getByRole('link', { name: 'Balances' }).click();
   await press('Record for Ana');
   await expect(dialog.getByLabel('Amount')).toHaveValue('80.00');
-  await dialog.getByLabel('Amount').fill('50');
+  await dialog.getByLabel('Amount').fill('40');
+  await record(coop, ana, 'payment', 1000);
+  await press('Record payment');
+  await expect(dialog).toContainText(/a colleague may have recorded this.*Owes €70.00/);
   await expectAccessible(page);
+  await screenshot(page, 'payment');
   await press('Record payment');
   await expect(page.getByRole('row', { name: /Ana/ })).toContainText('€50.00€30.00€30.00');
 

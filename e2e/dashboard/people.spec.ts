@@ -1,3 +1,4 @@
+import { fallShort } from '../../apps/server/test/kit/billing.ts';
 import {
   expect,
   expectAccessible,
@@ -43,6 +44,10 @@ test('staff invite a member, look after her on the phone, and find it all in the
   await page.getByLabel('Search people').fill('ines');
   await expect(page.getByRole('row')).toHaveCount(2);
   await press(page, 'Inés <b>Roca</b>');
+  await expect(page.getByRole('heading', { name: 'Inés' })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByLabel('Search people')).toHaveValue('ines');
+  await press(page, 'Inés <b>Roca</b>');
   await press(page, 'One-off basket');
   await dialog.getByLabel('Delivery date').fill('2026-10-08');
   await dialog.getByLabel('Price').fill('20');
@@ -65,6 +70,13 @@ test('staff invite a member, look after her on the phone, and find it all in the
   await screenshot(page, 'extras');
   await press(dialog, 'Save extras');
   await expect(basket).toContainText('€24.00');
+
+  const { baskets } = await coop.staff.call('getPackingList', { query: { date: '2026-10-08' } });
+  await fallShort(coop, '2026-10-08', eggs, baskets[0].id, 1);
+  await page.reload();
+  await press(basket, 'Extras Thu 8 Oct');
+  await expect(dialog).toContainText(/1 short.*Total €22.00/);
+  await press(dialog, 'Cancel');
 
   await press(basket, 'Cancel Thu 8 Oct');
   await press(dialog, 'Cancel basket');

@@ -26,7 +26,17 @@ test('a coordinator makes a plan, fills two weeks and closes a third', async ({ 
 
   await page.getByRole('link', { name: 'Planner' }).click();
   for (const typed of ['leeks', 'eggs']) await pickProduct(page, typed);
-  await page.getByLabel('Leeks in Small').fill('4');
+  const quantity = page.getByLabel('Leeks in Small');
+  for (const typed of ['0.5', '0,5', '12']) {
+    await quantity.clear();
+    await quantity.pressSequentially(typed);
+    await expect(quantity).toHaveValue(typed);
+    await expect(quantity).toHaveAccessibleDescription('A whole number up to 10');
+  }
+  await press('Save contents');
+  await expect(page.getByText('Check the quantity of Leeks on Thu 1 Oct')).toBeVisible();
+  await screenshot(page, 'planner-unreadable');
+  await quantity.fill('4');
   await expect(page.getByRole('row', { name: /Leeks/ })).toContainText('8 × kg');
   await expect(page.getByRole('row', { name: /Value against price/ })).toContainText(
     '€11.00 under',
@@ -52,6 +62,14 @@ test('a coordinator makes a plan, fills two weeks and closes a third', async ({ 
     { name: 'Eggs', default_qty: 1 },
     { name: 'Leeks', default_qty: 4 },
   ]);
+
+  await coop.changeProduct(leeks, { active: false });
+  await page.reload();
+  await expect(page.getByRole('row', { name: /Leeks/ })).toContainText('Archived');
+  await press('Thu 15 Oct');
+  await press('Copy another week');
+  await expect(dialog).toContainText('1 × EggsArchived, so left out: Leeks');
+  await press('Cancel');
 
   await page.getByRole('link', { name: 'Closures' }).click();
   await press('Add closure');

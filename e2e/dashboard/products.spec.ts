@@ -79,7 +79,14 @@ test('a product’s details take a photo, and keep what was typed when refused',
 
   await upload(Buffer.from('no picture'));
   await expect(dialog).toContainText('not a JPEG, PNG or WebP');
+  const slowNetwork = Promise.withResolvers();
+  await page.route('**/staff/pictures', (route) =>
+    slowNetwork.promise.then(() => route.continue()),
+  );
   await upload(await QRCode.toBuffer('apples', { width: 1500 }));
+  await dialog.getByRole('button', { name: 'Save' }).click();
+  await expect(dialog).toContainText('The photo is still uploading');
+  slowNetwork.resolve();
   await expect(dialog.locator('img')).toHaveJSProperty('naturalWidth', 1000);
   await dialog.getByLabel('Origin').fill('Hill Farm');
   await dialog.getByLabel('sulphites').check();

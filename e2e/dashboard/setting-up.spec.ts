@@ -68,3 +68,30 @@ test('staff close a pickup point, order the categories and write a recipe', asyn
     { title: 'Toast', picture: 'bread', ingredients: [{ name: 'Bread', measure: '' }] },
   ]);
 });
+
+test('a session that ends hides the page, and keeps what was typed for the next sign-in', async ({
+  page,
+  coop,
+}) => {
+  const member = await coop.addMember();
+  await signInToDashboard(page, coop.staff, '/admin/notices');
+  await press(page, 'Write a notice');
+  await page.getByLabel('Title').fill('Crates');
+  await page.getByLabel('Message').fill('Please bring them back.');
+  await expect(page.getByText('This reaches 1 person')).toBeVisible();
+  await coop.staff.call('endOtherSessions', { body: {} });
+  await press(page, 'Send notice');
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await expect(page.getByLabel('Message')).toBeHidden();
+  await screenshot(page, 'session-ended');
+
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(coop.staff.email);
+  await page.locator('[type=password]').fill(coop.staff.password);
+  await press(page, 'Sign in');
+  await screenshot(page, 'session-resumed');
+  await press(page, 'Send notice');
+  await expect(page.getByRole('row', { name: 'Crates' })).toBeVisible();
+  expect((await member.call('listNotices')).items).toMatchObject([
+    { body: 'Please bring them back.' },
+  ]);
+});

@@ -29,3 +29,21 @@ export function balanceAfter(opening_cents: number, entries: readonly Amount[]) 
   const due_cents = Math.max(balance_cents - notYetAsked, 0);
   return { opening_cents, charges_cents, payments_cents, balance_cents, due_cents };
 }
+
+type StatementFigure = 'opening' | 'charges' | 'payments' | 'balance' | 'paid_since';
+
+/** How a statement ends, on paper, in an e-mail and in the app. */
+export function statementSums(statement: Record<`${StatementFigure}_cents`, number>) {
+  const { paid_since_cents } = statement;
+  const left = statement.balance_cents - paid_since_cents;
+  return {
+    steps: [
+      { word: 'opening', cents: statement.opening_cents },
+      { word: 'charges', cents: statement.charges_cents },
+      { word: 'payments', cents: 0 - statement.payments_cents },
+      ...(paid_since_cents > 0 ? [{ word: 'paidSince', cents: -paid_since_cents } as const] : []),
+    ],
+    total: { word: left < 0 ? 'inCredit' : 'toPay', cents: Math.abs(left) },
+    isToPay: left > 0,
+  } as const;
+}

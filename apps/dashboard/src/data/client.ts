@@ -7,7 +7,7 @@ import {
   type RequestOf,
 } from '@food-basket/api';
 import { type AllEndpoints, allEndpoints } from '@food-basket/api/staff';
-import { getToken, setToken } from './token.ts';
+import { EXPIRED, getToken, setToken } from './token.ts';
 
 export type Name = keyof AllEndpoints;
 export type Request<N extends Name> = RequestOf<AllEndpoints[N]>;
@@ -29,7 +29,7 @@ export async function call<N extends Name>(name: N, request: Request<N>, options
     return answer as Answer<N>;
   } catch (error) {
     const expired = error instanceof Refusal && error.code === 'unauthorized';
-    if (expired && token === getToken()) setToken(null);
+    if (expired && token && token === getToken()) setToken(EXPIRED);
     throw error;
   }
 }

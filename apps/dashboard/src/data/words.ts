@@ -18,3 +18,7 @@ export const WEEKDAYS = [
   'Saturday',
   'Sunday',
 ];
+
+/** "2 × Leeks (bunch), 1 × Eggs (box)". */
+export const unitsInWords = (lines: readonly { name: string; unit: string; qty: number }[]) =>
+  lines.map((line) => `${line.qty} × ${withUnit(line)}`).join(', ');

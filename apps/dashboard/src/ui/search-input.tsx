@@ -5,17 +5,19 @@ import { startTransition } from 'react';
 
 interface Props {
   label: string;
+  defaultValue?: string;
   onSearch: (text: string) => void;
 }
 
 /** Keeps its own text and reports it after a pause, so typing never waits for the list. */
-export function SearchInput({ label, onSearch }: Props) {
+export function SearchInput({ label, defaultValue, onSearch }: Props) {
   const report = useDebouncedCallback((text: string) => startTransition(() => onSearch(text)), 150);
   return (
     <TextInput
       type="search"
       aria-label={label}
       placeholder={label}
+      defaultValue={defaultValue}
       leftSection={<Search />}
       radius="xl"
       w={260}

@@ -162,3 +162,32 @@ test('the check of the books finds a statement that its entries do not add up to
     'The balance on statement 1 is 1, but should be 600',
   ]);
 });
+
+test('a statement does not ask for what was paid between the month’s end and its issue', async ({
+  coop,
+}) => {
+  const { chef } = await october(coop);
+  await record(coop, chef, 'payment', 500);
+  await closeMonth(coop, '2026-10');
+  await record(coop, chef, 'payment', 100);
+  const [{ id }] = await statementsOf(chef);
+  const { html } = await chef.call('printStatement', { params: { id } });
+  expect(html.replace(/<[^>]+>/g, '')).toContain('Paid after the month ended-€5.00To pay€1.00');
+
+  coop.setClock('2026-12-01T00:00');
+  await closeMonth(coop, '2026-11');
+  expect(await statementsOf(chef)).toMatchObject([
+    { payments_cents: 0, balance_cents: 600, paid_since_cents: 500 },
+    { opening_cents: 600, payments_cents: 600, balance_cents: 0, paid_since_cents: 0 },
+  ]);
+});
+
+test('two staff who saw the same balance cannot both record its payment', async ({ coop }) => {
+  const { chef } = await october(coop);
+  const seen = { seen_balance_cents: (await balanceOf(chef)).balance_cents };
+  const body = { payments: [{ person_id: chef.id, amount_cents: 600, ...seen }] };
+  await coop.staff.call('recordPayments', { body });
+  expect((await refusal(coop.staff.call('recordPayments', { body }))).error).toBe('conflict');
+  expect((await refusal(record(coop, chef, 'payment', 600, seen))).error).toBe('conflict');
+  expect((await balanceOf(chef)).balance_cents).toBe(0);
+});

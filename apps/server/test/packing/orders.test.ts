@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import { order, voidOrder } from '../kit/billing.ts';
 import { refusal, test } from '../kit/index.ts';
 import { noticesOf } from '../kit/plans.ts';
+import { packingDay } from './kit.ts';
 
 const mark = (coop, order_ids, progress) =>
   coop.staff.call('setOrderProgress', { body: { order_ids, progress } });
@@ -49,4 +50,14 @@ test('coming orders are listed soonest first, and past ones latest first', async
     (await coop.staff.call('listPlacedOrders', { query })).items.map((each) => each.pickup_date);
   expect(await days({})).toEqual(['2026-10-01', '2026-10-03']);
   expect(await days({ past: true })).toEqual(['2026-09-30', '2026-09-29']);
+});
+
+test('voiding an order that was collected puts nothing back on sale', async ({ coop }) => {
+  const { leeks, orderId } = await packingDay(coop);
+  await coop.staff.call('setOrderProgress', {
+    body: { order_ids: [orderId], progress: 'collected' },
+  });
+  const voided = await coop.staff.call('voidOrder', { params: { id: orderId }, body: {} });
+  expect(voided.voided_at).not.toBeNull();
+  expect(await coop.stockOf(leeks)).toBe(33);
 });

@@ -140,3 +140,19 @@ test('a shortage that is recorded after the month closed is on the next statemen
     { charges_cents: -300, entries: [{ is_correction: true }] },
   ]);
 });
+
+test('the packing list says when later changes ask for more than there was', async ({ coop }) => {
+  const { ben, leeks, orderId } = await packingDay(coop);
+  const overdrawn = async () =>
+    (await packingList(coop)).harvest.find(({ id }) => id === leeks.id).overdrawn_qty;
+  await fallShort(coop, DAY, leeks, orderId, 1);
+  expect(await overdrawn()).toBe(0);
+  await addExtras(ben, DAY, [[leeks, 2]]);
+  expect(await overdrawn()).toBe(2);
+  await fallShort(coop, DAY, leeks, orderId, 3);
+  expect(await overdrawn()).toBe(0);
+
+  await fallShort(coop, DAY, leeks, orderId, 0);
+  await addExtras(ben, DAY, [[leeks, 5]]);
+  expect(await overdrawn()).toBe(0);
+});

@@ -221,3 +221,23 @@ describe('a standing order', () => {
     expect((await chef.call('listStandingOrders')).items).toEqual([standing]);
   });
 });
+
+test('staff see a standing order on its client’s page, and on the packing list until it is placed', async ({
+  coop,
+}) => {
+  const { chef, standing, runAt } = await setUp(coop);
+  const list = (date) => coop.staff.call('getPackingList', { query: { date } });
+  const { items } = await coop.staff.call('listStandingOrdersFor', { params: { id: chef.id } });
+  expect(items).toEqual([standing]);
+  expect((await list('2026-10-02')).standing_to_come).toBeNull();
+  expect((await list('2026-10-01')).standing_to_come).toMatchObject({
+    orders: 1,
+    placed_at_local: '2026-09-29T08:00',
+    lines: [
+      { name: 'Leeks', qty: 8 },
+      { name: 'Tomatoes', qty: 4 },
+    ],
+  });
+  await runAt('2026-09-29T08:00');
+  expect(await list('2026-10-01')).toMatchObject({ standing_to_come: null, orders: [{}] });
+});

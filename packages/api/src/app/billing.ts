@@ -58,6 +58,8 @@ export const statementShape = {
   person_id: id,
   person_name: anyText,
   ...balanceFigures,
+  /** How much of the balance was paid between the month's end and the issue. The next statement lists it. */
+  paid_since_cents: anyInteger,
   taxes: taxTotals,
 };
 

@@ -1,4 +1,5 @@
 import { basketDetail, basketEndpoints, basketExtras } from '../app/baskets.ts';
+import { chefRoutineEndpoints } from '../app/chef-routines.ts';
 import { orderShape, placed, wantedLines } from '../app/orders.ts';
 import { defineEndpoints } from '../endpoint.ts';
 import { pricesByProduct } from '../fields.ts';
@@ -58,6 +59,14 @@ export const actingForEndpoints = defineEndpoints({
     summary: 'A trade client’s orders, newest first',
     query: object(pageQuery),
     answer: listOf(object(orderShape)),
+  },
+  listStandingOrdersFor: {
+    method: 'GET',
+    path: '/staff/people/:id/standing-orders',
+    access: 'staff',
+    summary: 'A trade client’s standing orders',
+    query: object(pageQuery),
+    answer: chefRoutineEndpoints.listStandingOrders.answer,
   },
   placeOrderFor: {
     method: 'POST',

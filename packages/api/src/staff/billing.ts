@@ -31,7 +31,12 @@ import {
 
 const MAX_PAYMENTS = 5000;
 
-const amount = { person_id: id, amount_cents: integer(1, MAX_PRICE_CENTS) };
+const amount = {
+  person_id: id,
+  amount_cents: integer(1, MAX_PRICE_CENTS),
+  /** The balance that staff saw. If it has changed since, the answer is `conflict`. */
+  seen_balance_cents: optional(anyInteger),
+};
 /** The date is today unless it is given. The person sees the note. */
 const details = { date: optional(date), note: optional(textOrEmpty(200)) };
 

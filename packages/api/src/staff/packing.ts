@@ -41,6 +41,8 @@ const harvestLine = object({
   /** Units that stand in for other products. */
   substitute_qty: anyInteger,
   packed_qty: anyInteger,
+  /** How far that has risen above what there was when its shortage was recorded. */
+  overdrawn_qty: anyInteger,
 });
 export type HarvestLine = Infer<typeof harvestLine>;
 
@@ -64,6 +66,14 @@ const packingList = object({
   date,
   /** Set while members can still change or cancel some of these baskets. */
   open_until_local: nullable(wallTime),
+  /** Standing orders that are not placed yet, and so not counted. The last is placed at that time. */
+  standing_to_come: nullable(
+    object({
+      orders: anyInteger,
+      placed_at_local: wallTime,
+      lines: array(object({ name: anyText, unit: anyText, qty: anyInteger })),
+    }),
+  ),
   harvest: array(harvestLine),
   pickup_points: array(object({ id, name: anyText, address: anyText, opening_hours: anyText })),
   /** For each plan, what most of its baskets hold apart from extras, after shortages. */

@@ -36,7 +36,7 @@ const delivery = object({
   plan_name: anyText,
   date,
   cutoff_local: wallTime,
-  /** Whether its contents can still change. */
+  /** Whether its contents can still change: until its day is over. */
   is_open: flag,
   /** Whether a closure shuts every pickup point on that day. */
   is_closed_day: flag,
@@ -50,6 +50,7 @@ const delivery = object({
       unit: anyText,
       picture,
       price_cents: anyInteger,
+      active: flag,
       default_qty: quantity,
     }),
   ),
@@ -80,7 +81,7 @@ export const plannerEndpoints = defineEndpoints({
     path: '/staff/deliveries/contents',
     access: 'staff',
     summary:
-      'Set the default contents of deliveries before their cutoff; members keep their extras',
+      'Set the default contents of deliveries whose day is not over; members keep their extras',
     body: changedDeliveries,
     answer: object({
       baskets: anyInteger,

@@ -44,7 +44,8 @@ const shortage = object({
   date,
   product_id: id,
   /** Baskets and orders that are left out stay as they are. */
-  cuts: array(cut, (list) => list.min(1).max(MAX_CUTS)),
+  /** None confirms that there is enough for everyone as things stand. */
+  cuts: array(cut, (list) => list.max(MAX_CUTS)),
   /** One unit of it replaces each missing unit. */
   substitute_id: optional(nullable(id)),
   /** Also counts the product's remaining stock as 0. */

@@ -14,6 +14,8 @@ export interface Line {
   note?: string;
   /** A basket's default units, which leave less room for extras. */
   included?: number;
+  /** Units that fell short. */
+  missing?: number;
   /** Extras that the basket has already: they have left the stock, at a fixed price. */
   held?: { qty: number; price_cents: number };
 }
@@ -53,11 +55,12 @@ export function LinesEditor({ lines, onChange, soldTo }: Props) {
 
   return (
     <Stack gap="sm">
-      {priced.map(({ product, qty, note = '', included = 0, held, unit_price_cents }) => {
+      {priced.map(({ product, qty, note = '', included = 0, missing, held, unit_price_cents }) => {
         const left = onSale(product) + (held?.qty ?? 0) - qty;
         const facts = [
           product.unit,
           included > 0 && `${included} included`,
+          missing && `${missing} short`,
           soldTo && format.money(unit_price_cents),
           soldTo && left >= 0 && `${format.number(left)} left`,
         ];

@@ -1,7 +1,7 @@
 import { addDays, isDate } from '@food-basket/rules';
 import { SimpleGrid, Text, TextInput } from '@mantine/core';
 import { FormDialog } from '../../ui/form/form-dialog.tsx';
-import { MoneyInput } from '../../ui/form/money-input.tsx';
+import { MoneyInput } from '../../ui/form/number-inputs.tsx';
 import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
 import { type Line, LinesEditor } from './lines-editor.tsx';
 

@@ -19,7 +19,11 @@ export function AllPaidDialog({
     initial: { date: today, note: '' },
     toBody: (details) => ({
       ...details,
-      payments: people.map(({ id, due_cents }) => ({ person_id: id, amount_cents: due_cents })),
+      payments: people.map(({ id, due_cents, balance_cents }) => ({
+        person_id: id,
+        amount_cents: due_cents,
+        seen_balance_cents: balance_cents,
+      })),
     }),
     done: ({ payments }) => `${count(payments, 'payment')} recorded`,
     onSaved: onClose,
@@ -29,6 +33,7 @@ export function AllPaidDialog({
       form={form}
       title="Record these as paid?"
       action={`Record ${total}`}
+      disabled={people.length === 0}
       onClose={onClose}
     >
       <Text>

@@ -40,7 +40,7 @@ export function BalanceSection({ personId }: { personId: string }) {
               <EntryDialog
                 personId={personId}
                 title="Payment or credit"
-                dueCents={balance.due_cents}
+                balance={balance}
                 onClose={close}
               />
             )}

@@ -13,6 +13,7 @@ import { SearchInput } from '../../ui/search-input.tsx';
 import { Empty, Loaded } from '../../ui/states.tsx';
 import type { Column } from '../../ui/table/column.ts';
 import { DataTable } from '../../ui/table/data-table.tsx';
+import { useKept } from '../../ui/use-kept.ts';
 import { AllPaidDialog } from './all-paid-dialog.tsx';
 import { EntryDialog } from './entry-dialog.tsx';
 
@@ -26,8 +27,20 @@ const SHOWN: Record<string, (person: PersonBalance) => boolean> = {
 
 const COLUMNS: Column<PersonBalance>[] = [
   { header: 'Person', value: (person) => person.display_name, minWidth: 160 },
-  { header: 'Last statement', kind: 'money', value: (person) => person.opening_cents, width: 136 },
-  { header: 'Charged since', kind: 'money', value: (person) => person.charges_cents, width: 136 },
+  {
+    header: 'Last statement',
+    kind: 'money',
+    value: (person) => person.opening_cents,
+    width: 136,
+    isDetail: true,
+  },
+  {
+    header: 'Charged since',
+    kind: 'money',
+    value: (person) => person.charges_cents,
+    width: 136,
+    isDetail: true,
+  },
   { header: 'Paid since', kind: 'money', value: (person) => person.payments_cents, width: 116 },
   { header: 'Balance', kind: 'money', value: (person) => person.balance_cents, width: 116 },
   {
@@ -92,10 +105,11 @@ function Totals({ people }: { people: PersonBalance[] }) {
 
 function BalanceTable({ people }: { people: PersonBalance[] }) {
   const navigate = useNavigate();
-  const [search, setSearch] = useState('');
-  const [show, setShow] = useState('Everyone');
-  const [paying, setPaying] = useState<PersonBalance | null>(null);
-  const [allPaying, setAllPaying] = useState<PersonBalance[] | null>(null);
+  const [search, setSearch] = useKept('search');
+  const [show, setShow] = useKept('show', 'Everyone');
+  const [payerId, setPayerId] = useState<string>();
+  const payer = people.find(({ id }) => id === payerId);
+  const [areAllPaying, setAllPaying] = useState(false);
   const rows = useMemo(() => {
     const wanted = searchKey(search);
     return people.filter(
@@ -111,7 +125,7 @@ function BalanceTable({ people }: { people: PersonBalance[] }) {
         px="xs"
         fullWidth
         aria-label={`Record for ${person.display_name}`}
-        onClick={() => setPaying(person)}
+        onClick={() => setPayerId(person.id)}
       >
         Record
       </Button>
@@ -130,7 +144,7 @@ function BalanceTable({ people }: { people: PersonBalance[] }) {
         maxHeight="max(22rem, 100dvh - 24.5rem)"
         toolbar={
           <>
-            <SearchInput label="Search people" onSearch={setSearch} />
+            <SearchInput label="Search people" defaultValue={search} onSearch={setSearch} />
             <NativeSelect
               aria-label="Show"
               data={Object.keys(SHOWN)}
@@ -138,7 +152,7 @@ function BalanceTable({ people }: { people: PersonBalance[] }) {
               onChange={(event) => setShow(event.currentTarget.value)}
             />
             {owing.length > 1 && (
-              <Button variant="default" onClick={() => setAllPaying(owing)}>
+              <Button variant="default" onClick={() => setAllPaying(true)}>
                 Record {owing.length} as paid
               </Button>
             )}
@@ -150,15 +164,15 @@ function BalanceTable({ people }: { people: PersonBalance[] }) {
           </Empty>
         }
       />
-      {paying && (
+      {payer && (
         <EntryDialog
-          personId={paying.id}
-          title={paying.display_name}
-          dueCents={paying.due_cents}
-          onClose={() => setPaying(null)}
+          personId={payer.id}
+          title={payer.display_name}
+          balance={payer}
+          onClose={() => setPayerId(undefined)}
         />
       )}
-      {allPaying && <AllPaidDialog people={allPaying} onClose={() => setAllPaying(null)} />}
+      {areAllPaying && <AllPaidDialog people={owing} onClose={() => setAllPaying(false)} />}
     </>
   );
 }

@@ -1,8 +1,11 @@
+import type { NewEntry } from '@food-basket/api/staff';
 import { isPayment, RECORDED_KINDS } from '@food-basket/rules';
 import { SegmentedControl, SimpleGrid, Text, TextInput } from '@mantine/core';
-import { useCoop } from '../../data/coop.tsx';
+import { useState } from 'react';
+import { call } from '../../data/client.ts';
+import { useCoop, useFormat } from '../../data/coop.tsx';
 import { FormDialog } from '../../ui/form/form-dialog.tsx';
-import { MoneyInput, PercentInput } from '../../ui/form/money-input.tsx';
+import { MoneyInput, PercentInput } from '../../ui/form/number-inputs.tsx';
 import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
 
 type Kind = (typeof RECORDED_KINDS)[number];
@@ -20,20 +23,29 @@ const KINDS: Record<Kind, { label: string; about: string }> = {
 interface Props {
   personId: string;
   title: string;
-  dueCents: number;
+  balance: { balance_cents: number; due_cents: number };
   onClose: () => void;
 }
 
-export function EntryDialog({ personId, title, dueCents, onClose }: Props) {
+export function EntryDialog({ personId, title, balance, onClose }: Props) {
   const { today } = useCoop();
+  const { money } = useFormat();
+  // Not refreshed in the background: the amount was chosen against this figure.
+  const [seen, setSeen] = useState(balance.balance_cents);
   const form = useEndpointForm('recordEntry', {
     initial: {
       person_id: personId,
       kind: 'payment' as Kind,
-      amount_cents: dueCents || null,
+      amount_cents: balance.due_cents || null,
       date: today,
       note: '',
       tax_rate: 0,
+    },
+    toBody: (values) => ({ ...values, seen_balance_cents: seen }) as NewEntry,
+    async explain(fields) {
+      if (fields.seen_balance_cents)
+        setSeen((await call('getPersonBalance', { params: { id: personId } })).balance_cents);
+      return fields;
     },
     done: 'Recorded',
     onSaved: onClose,
@@ -51,6 +63,11 @@ export function EntryDialog({ personId, title, dueCents, onClose }: Props) {
       form={form}
       title={title}
       action={`Record ${label.toLowerCase()}`}
+      aside={
+        <Text fw={600}>
+          {seen < 0 ? 'In credit' : 'Owes'} {money(Math.abs(seen))}
+        </Text>
+      }
       onClose={onClose}
     >
       <div>

@@ -50,6 +50,7 @@ export function MonthStatements({ month, statements, monthChooser }: Props) {
       ...rates.map((rate) => ({
         ...money(`Tax ${rate / 100}%`, (row) => atRate(row, rate)?.tax_cents ?? 0),
         width: 92,
+        isDetail: true,
       })),
       money('Payments', (row) => row.payments_cents),
       money('Balance', (row) => row.balance_cents),

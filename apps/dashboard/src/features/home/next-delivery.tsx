@@ -16,7 +16,7 @@ export function NextDelivery({ delivery }: { delivery: Home['next_delivery'] }) 
   const { date, baskets, open_until_local, baskets_cents, extras_cents, orders_cents } = delivery;
   const cutoff = open_until_local
     ? `Members can change their baskets until ${wallTime(open_until_local)}.`
-    : 'The baskets are closed, and ready to pack.';
+    : 'Members can no longer change their baskets.';
   return (
     <Section
       title={`Next delivery: ${date === today ? 'today' : day(date)}`}
@@ -33,7 +33,7 @@ export function NextDelivery({ delivery }: { delivery: Home['next_delivery'] }) 
         <Figure label="Extras" value={money(extras_cents)} />
         <Figure label="In all" value={money(baskets_cents + extras_cents + orders_cents)} />
       </SimpleGrid>
-      {delivery.unplanned > 0 && open_until_local && (
+      {delivery.unplanned > 0 && (
         <Alert color="carrot" icon={<CalendarDays />} role="status">
           Nothing is planned yet for {count(delivery.unplanned, 'basket')}.{' '}
           <Anchor component={Link} to="/planner" fw={600}>

@@ -5,7 +5,13 @@ import { STATUSES, StatusBadge, statusOf } from './status.tsx';
 export const ORDER_COLUMNS: Column<Order>[] = [
   { header: 'Pickup', kind: 'date', value: (order) => order.pickup_date, width: 130 },
   { header: 'Pickup point', value: (order) => order.pickup_point_name, minWidth: 110 },
-  { header: 'Total', kind: 'money', value: (order) => order.total_cents, width: 100 },
+  {
+    header: 'Total',
+    kind: 'money',
+    value: (order) => order.total_cents,
+    width: 100,
+    isDetail: true,
+  },
   {
     header: 'Status',
     value: (order) => STATUSES[statusOf(order)].words,

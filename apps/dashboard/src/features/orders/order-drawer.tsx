@@ -36,9 +36,13 @@ function OrderDetails({ order }: { order: PlacedOrderDetail }) {
   const voiding = useWrite('voidOrder', { done: 'Order voided' });
 
   async function voidOrder() {
+    const stock =
+      order.progress === 'collected'
+        ? 'It was collected, so no stock comes back'
+        : 'Its stock goes back on sale';
     const isSure = await confirm({
       title: 'Void this order?',
-      body: `Its stock goes back on sale, and ${order.client_name} is told and not charged. This cannot be undone.`,
+      body: `${stock}. ${order.client_name} is told and not charged. This cannot be undone.`,
       people: 1,
       action: 'Void order',
       danger: true,

@@ -40,7 +40,7 @@ export function BoxLabels({ day }: ReportProps) {
             <li key={box.id} className={classes.label}>
               <div className={classes.name}>{box.name}</div>
               <div className={classes.where}>
-                <b>{box.place}</b> · {date} · {box.what}
+                {date} · {box.what} · <b>{box.place}</b>
               </div>
               <div className={classes.changes}>{changesThatFit(box)}</div>
             </li>

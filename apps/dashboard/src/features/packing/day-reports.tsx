@@ -1,8 +1,7 @@
 import type { HarvestLine, PackingList } from '@food-basket/api/staff';
-import { Alert, Card, Group, NativeSelect, SegmentedControl } from '@mantine/core';
-import { Clock, PackageOpen, TriangleAlert } from 'lucide-react';
+import { Card, Group, NativeSelect, SegmentedControl } from '@mantine/core';
+import { PackageOpen, TriangleAlert } from 'lucide-react';
 import { useMemo, useState } from 'react';
-import { useFormat } from '../../data/coop.tsx';
 import { withUnit } from '../../data/words.ts';
 import { ExportMenu } from '../../ui/export-menu.tsx';
 import { Finder } from '../../ui/finder.tsx';
@@ -13,9 +12,9 @@ import { arrange } from './arrange.ts';
 import classes from './packing.module.css';
 import { HARVEST, REPORTS } from './reports.ts';
 import { useChoice } from './use-choice.ts';
+import { Warnings } from './warnings.tsx';
 
 export function DayReports({ list }: { list: PackingList }) {
-  const format = useFormat();
   const [reportId, setReportId] = useChoice('report');
   const [pointId, setPointId] = useChoice('point');
   const [short, setShort] = useState<HarvestLine>();
@@ -64,11 +63,7 @@ export function DayReports({ list }: { list: PackingList }) {
         <ExportMenu name={`${report.label} ${day.date}`} sheet={() => report.toSheet(day)} />
         <PrintButton />
       </Group>
-      {list.open_until_local && (
-        <Alert color="carrot" icon={<Clock />} role="status" className="no-print">
-          Members can still change these baskets until {format.wallTime(list.open_until_local)}.
-        </Alert>
-      )}
+      <Warnings list={list} onShortage={setShort} />
       {isEmpty ? (
         <Card>
           <Empty icon={PackageOpen} title={`No ${needs ?? 'baskets or orders'} to pack`}>

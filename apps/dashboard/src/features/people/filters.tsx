@@ -1,9 +1,10 @@
 import type { Person } from '@food-basket/api/staff';
 import { searchKey } from '@food-basket/rules';
 import { NativeSelect } from '@mantine/core';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useSearchParams } from 'react-router';
 import { SearchInput } from '../../ui/search-input.tsx';
+import { useKept } from '../../ui/use-kept.ts';
 import { PickupPointSelect } from '../pickup-points/pickup-point-select.tsx';
 
 const VIEWS = {
@@ -19,7 +20,7 @@ const VIEWS = {
 /** The view and the pickup point are in the address, so they survive a visit to someone's page. */
 export function usePeopleFilters(people: Person[]) {
   const [address, setAddress] = useSearchParams();
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useKept('search');
   const show = address.get('show') ?? '';
   const point = address.get('point') ?? '';
 
@@ -44,7 +45,7 @@ export function usePeopleFilters(people: Person[]) {
 
   const toolbar = (
     <>
-      <SearchInput label="Search people" onSearch={setSearch} />
+      <SearchInput label="Search people" defaultValue={search} onSearch={setSearch} />
       <NativeSelect
         aria-label="Show"
         radius="xl"

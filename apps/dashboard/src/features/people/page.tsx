@@ -27,6 +27,7 @@ const COLUMNS: Column<Person>[] = [
       </Text>
     ),
     minWidth: 180,
+    isDetail: true,
   },
   { header: 'Role', value: ({ role }) => ROLE_NAMES[role], width: 120 },
   { header: 'Pickup point', value: (person) => person.pickup_point_name, width: 190 },

@@ -1,9 +1,10 @@
 import type { Delivery } from '@food-basket/api/staff';
 import { MAX_UNITS } from '@food-basket/rules';
-import { NumberInput, Table, Text } from '@mantine/core';
+import { Badge, Table, Text } from '@mantine/core';
 import { X } from 'lucide-react';
 import { useFormat } from '../../data/coop.tsx';
 import { count } from '../../data/words.ts';
+import { UnitsInput } from '../../ui/form/number-inputs.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Pictured } from '../../ui/pictured.tsx';
 import classes from './planner.module.css';
@@ -79,29 +80,28 @@ export function ContentsGrid({ deliveries, products, drafts }: Props) {
                       {format.money(product.price_cents)} · {product.unit}
                     </Text>
                   </span>
+                  {!product.active && (
+                    <Badge component="span" color="tomato">
+                      Archived
+                    </Badge>
+                  )}
                 </Pictured>
               </Table.Th>
               {deliveries.map((delivery) => (
                 <Table.Td key={delivery.plan_id}>
                   {delivery.is_open ? (
-                    <NumberInput
+                    <UnitsInput
                       aria-label={`${product.name} in ${delivery.plan_name}`}
-                      w={76}
-                      ml="auto"
-                      min={0}
+                      styles={{ wrapper: { width: 76, marginLeft: 'auto' } }}
                       max={MAX_UNITS}
-                      clampBehavior="strict"
-                      allowDecimal={false}
-                      allowNegative={false}
-                      placeholder="0"
-                      value={qtyOf(delivery, product) || ''}
+                      value={qtyOf(delivery, product)}
                       onFocus={(event) => event.currentTarget.select()}
                       onChange={(qty) =>
                         drafts.setLines(
                           delivery,
                           withLine(drafts.linesOf(delivery), {
                             ...product,
-                            default_qty: Number(qty),
+                            default_qty: qty,
                           }),
                         )
                       }
@@ -136,7 +136,7 @@ export function ContentsGrid({ deliveries, products, drafts }: Props) {
 
 function Worth({ lines, price }: { lines: Line[]; price: number }) {
   const { money } = useFormat();
-  const worth = lines.reduce((sum, line) => sum + line.default_qty * line.price_cents, 0);
+  const worth = lines.reduce((sum, line) => sum + (line.default_qty || 0) * line.price_cents, 0);
   return (
     <>
       <b>{money(worth)}</b> / {money(price)}

@@ -24,9 +24,11 @@ export function CopyDialog({ into, drafts, onClose }: Props) {
   );
   const copies = into.map((delivery) => {
     const from = source.data?.find(({ plan_id }) => plan_id === delivery.plan_id);
+    const all = from ? drafts.linesOf(from).filter((line) => line.default_qty > 0) : [];
     return {
       delivery,
-      lines: from ? drafts.linesOf(from).filter((line) => line.default_qty > 0) : [],
+      lines: all.filter((line) => line.active),
+      archived: all.filter((line) => !line.active).map((line) => line.name),
     };
   });
   const step = (days: number) => isDate(date) && setDate(addDays(date, days));
@@ -55,13 +57,16 @@ export function CopyDialog({ into, drafts, onClose }: Props) {
         {isDate(date) && (
           <Loaded query={source}>
             {() =>
-              copies.map(({ delivery, lines }) => (
+              copies.map(({ delivery, lines, archived }) => (
                 <div key={delivery.plan_id}>
                   <Text fw={600}>{delivery.plan_name}</Text>
                   <Text c="dimmed">
                     {lines.map((line) => `${line.default_qty} × ${line.name}`).join(', ') ||
                       'Nothing in that week, so it stays as it is.'}
                   </Text>
+                  {archived.length > 0 && (
+                    <Text c="carrot">Archived, so left out: {archived.join(', ')}</Text>
+                  )}
                 </div>
               ))
             }

@@ -3,7 +3,7 @@ import { Button, Card } from '@mantine/core';
 import { CalendarDays } from 'lucide-react';
 import { useState } from 'react';
 import { Link } from 'react-router';
-import { useCoop } from '../../data/coop.tsx';
+import { useCoop, useFormat } from '../../data/coop.tsx';
 import { useList } from '../../data/use-read.ts';
 import { useWrite } from '../../data/use-write.ts';
 import { count } from '../../data/words.ts';
@@ -12,6 +12,7 @@ import { useLeaveWarning } from '../../ui/form/leave-warning.ts';
 import { MonthStepper } from '../../ui/month-stepper.tsx';
 import { Page } from '../../ui/page.tsx';
 import { Empty, Loaded } from '../../ui/states.tsx';
+import { showFailure } from '../../ui/toast.ts';
 import { useDrafts } from './use-drafts.ts';
 import { WeekEditor } from './week-editor.tsx';
 import { WeekStrip } from './week-strip.tsx';
@@ -21,6 +22,7 @@ const DAYS_AHEAD = 4;
 
 export default function PlannerPage() {
   const { today } = useCoop();
+  const { day } = useFormat();
   const [month, setMonth] = useState(monthOf(addDays(today, DAYS_AHEAD)));
   const [chosen, setChosen] = useState('');
   const list = useList('listDeliveries', { query: { from: `${month}-01`, to: lastDayOf(month) } });
@@ -33,6 +35,8 @@ export default function PlannerPage() {
   });
 
   async function save() {
+    const [wrong] = drafts.unreadable;
+    if (wrong) return showFailure(`Check the quantity of ${wrong.name} on ${day(wrong.date)}`);
     const request = { body: { deliveries: drafts.unsaved } };
     const losing = await preview.run(request);
     if (!losing) return;

@@ -33,13 +33,23 @@ export function useDrafts() {
     linesOf,
     qtyOf,
     neededOf: (deliveries: Delivery[], product: Line) =>
-      deliveries.reduce((sum, delivery) => sum + delivery.baskets * qtyOf(delivery, product), 0),
+      deliveries.reduce(
+        (sum, delivery) => sum + delivery.baskets * (qtyOf(delivery, product) || 0),
+        0,
+      ),
     unsaved: changed.map(({ seen, lines }) => ({
       plan_id: seen.plan_id,
       date: seen.date,
       lines: quantities(lines),
       seen: quantities(seen.lines),
     })),
+    /** Quantities that were typed and cannot be read. */
+    unreadable: Object.values(drafts).flatMap(
+      (draft) =>
+        draft?.lines
+          .filter((line) => Number.isNaN(line.default_qty))
+          .map(({ name }) => ({ name, date: draft.seen.date })) ?? [],
+    ),
     isUnsaved: (delivery: Delivery) => seenOf(delivery) !== undefined,
     /** Whether someone else has saved other contents under an edit. */
     isOvertaken: (delivery: Delivery) =>

@@ -22,8 +22,8 @@ export function WeekEditor({ deliveries, drafts }: { deliveries: Delivery[]; dra
   const [firstDate = ''] = deliveries.map(({ date }) => date).sort();
   const [firstCutoff] = open.map((delivery) => delivery.cutoff_local).sort();
 
-  function add({ id, name, unit, picture, price_cents }: StaffProduct) {
-    const line: Line = { product_id: id, name, unit, picture, price_cents, default_qty: 1 };
+  function add({ id, name, unit, picture, price_cents, active }: StaffProduct) {
+    const line: Line = { product_id: id, name, unit, picture, price_cents, active, default_qty: 1 };
     for (const delivery of open)
       drafts.setLines(delivery, withLine(drafts.linesOf(delivery), line));
   }
@@ -45,8 +45,8 @@ export function WeekEditor({ deliveries, drafts }: { deliveries: Delivery[]; dra
       title={format.longDate(firstDate)}
       about={
         firstCutoff
-          ? `Open until ${format.wallTime(firstCutoff)}`
-          : 'Past the cutoff. To change what goes in, record a shortage.'
+          ? `Members’ cutoff: ${format.wallTime(firstCutoff)}`
+          : 'This delivery is over. If something was missing, record a shortage.'
       }
       actions={
         <>

@@ -17,7 +17,7 @@ function stateOf(deliveries: Delivery[], drafts: Drafts) {
   const coming = deliveries.filter((delivery) => !delivery.is_closed_day);
   if (coming.length === 0) return { words: 'Closed', color: 'gray' };
   const open = coming.filter((delivery) => delivery.is_open);
-  if (open.length === 0) return { words: 'Past cutoff', color: 'gray' };
+  if (open.length === 0) return { words: 'Delivered', color: 'gray' };
   return open.every((delivery) => delivery.lines.length > 0)
     ? { words: 'Planned', color: 'leaf' }
     : { words: 'To plan', color: 'carrot' };

@@ -6,7 +6,7 @@ import { useCoop, useFormat } from '../../data/coop.tsx';
 import { WEEKDAYS } from '../../data/words.ts';
 import { confirm } from '../../ui/confirm.tsx';
 import { FormDialog } from '../../ui/form/form-dialog.tsx';
-import { MoneyInput, PercentInput } from '../../ui/form/money-input.tsx';
+import { MoneyInput, PercentInput } from '../../ui/form/number-inputs.tsx';
 import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
 import { CutoffFields } from '../pickup-points/cutoff-fields.tsx';
 

@@ -1,7 +1,7 @@
 import type { Category } from '@food-basket/api';
 import type { NewProduct } from '@food-basket/api/staff';
-import { NumberInput } from '@mantine/core';
 import { FormDialog } from '../../ui/form/form-dialog.tsx';
+import { WholeNumberInput } from '../../ui/form/number-inputs.tsx';
 import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
 import { ProductFields } from './product-fields.tsx';
 
@@ -37,7 +37,7 @@ export function AddProductDialog({
   return (
     <FormDialog form={form} title="New product" action="Add" size={720} onClose={onClose}>
       <ProductFields field={form.getInputProps} categories={categories}>
-        <NumberInput label="Stock" inputMode="numeric" {...form.getInputProps('stock')} />
+        <WholeNumberInput label="Stock" {...form.getInputProps('stock')} />
       </ProductFields>
     </FormDialog>
   );

@@ -3,7 +3,7 @@ import { ALLERGENS } from '@food-basket/rules';
 import { Autocomplete, Checkbox, Group, SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import type { GetInputPropsOptions, GetInputPropsReturnType } from '@mantine/form';
 import type { ReactNode } from 'react';
-import { MoneyInput, PercentInput } from '../../ui/form/money-input.tsx';
+import { MoneyInput, PercentInput } from '../../ui/form/number-inputs.tsx';
 import { PictureInput } from '../../ui/picture-input/picture-input.tsx';
 import { CategoryInput } from '../categories/category-input.tsx';
 

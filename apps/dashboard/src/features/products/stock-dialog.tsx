@@ -1,18 +1,10 @@
 import type { StaffProduct } from '@food-basket/api/staff';
-import {
-  Autocomplete,
-  Button,
-  Group,
-  Input,
-  Modal,
-  NumberInput,
-  SegmentedControl,
-  Stack,
-} from '@mantine/core';
+import { Autocomplete, Button, Group, Input, Modal, SegmentedControl, Stack } from '@mantine/core';
 import { useState } from 'react';
 import { call } from '../../data/client.ts';
 import { Fields } from '../../ui/form/form.tsx';
 import { useReturnedFocus } from '../../ui/form/form-dialog.tsx';
+import { WholeNumberInput } from '../../ui/form/number-inputs.tsx';
 import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
 import { StockHistory } from './stock-history.tsx';
 
@@ -22,8 +14,8 @@ const REASONS: Record<string, string[]> = {
   Count: ['Stocktake'],
 };
 
-/** An empty number field holds '', which the schema then refuses. */
-const BLANK = { count: '' as unknown as number, delta: '' as unknown as number, reason: '' };
+/** An empty number field holds null, which the schema then refuses. */
+const BLANK = { count: null as unknown as number, delta: null as unknown as number, reason: '' };
 
 export function StockDialog({ product, onClose }: { product: StaffProduct; onClose: () => void }) {
   const params = { id: product.id };
@@ -64,12 +56,9 @@ export function StockDialog({ product, onClose }: { product: StaffProduct; onClo
                 onChange={setMode}
               />
             </Input.Wrapper>
-            <NumberInput
+            <WholeNumberInput
               label={mode === 'Count' ? 'Counted' : 'Quantity'}
               w={150}
-              inputMode="numeric"
-              allowNegative={false}
-              allowedDecimalSeparators={['.', ',']}
               data-autofocus
               {...form.getInputProps(mode === 'Count' ? 'count' : 'delta')}
             />

@@ -6,7 +6,6 @@ import {
   Grid,
   Group,
   Input,
-  NumberInput,
   Stack,
   Textarea,
   TextInput,
@@ -14,6 +13,7 @@ import {
 import { Plus, X } from 'lucide-react';
 import { changesFrom } from '../../data/changes.ts';
 import { FormDialog } from '../../ui/form/form-dialog.tsx';
+import { WholeNumberInput } from '../../ui/form/number-inputs.tsx';
 import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { PictureInput } from '../../ui/picture-input/picture-input.tsx';
@@ -31,16 +31,10 @@ const BLANK: Omit<StaffRecipe, 'id' | 'source' | 'hidden'> = {
   instructions: '',
 };
 
-/** Emptied numbers become null, and blank lines at the end of the ingredients are dropped. */
+/** Blank lines at the end of the ingredients are dropped. */
 function tidy(values: typeof BLANK): typeof BLANK {
   const last = values.ingredients.findLastIndex(({ name, measure }) => name || measure);
-  const { servings, minutes, ingredients } = values;
-  return {
-    ...values,
-    servings: servings || null,
-    minutes: minutes || null,
-    ingredients: ingredients.slice(0, last + 1),
-  };
+  return { ...values, ingredients: values.ingredients.slice(0, last + 1) };
 }
 
 export function RecipeDialog({ recipe, onClose }: { recipe?: StaffRecipe; onClose: () => void }) {
@@ -51,10 +45,6 @@ export function RecipeDialog({ recipe, onClose }: { recipe?: StaffRecipe; onClos
     toBody: (values) => (recipe ? changesFrom(initial, tidy(values)) : tidy(values)),
     done: ({ title }) => `${title} saved`,
     onSaved: onClose,
-  });
-  const number = (field: 'servings' | 'minutes') => ({
-    ...form.getInputProps(field),
-    value: form.values[field] ?? '',
   });
 
   return (
@@ -72,10 +62,10 @@ export function RecipeDialog({ recipe, onClose }: { recipe?: StaffRecipe; onClos
           <Autocomplete label="Category" data={CATEGORIES} {...form.getInputProps('category')} />
         </Grid.Col>
         <Grid.Col span={3}>
-          <NumberInput label="Serves" inputMode="numeric" {...number('servings')} />
+          <WholeNumberInput label="Serves" {...form.getInputProps('servings')} />
         </Grid.Col>
         <Grid.Col span={3}>
-          <NumberInput label="Minutes" inputMode="numeric" {...number('minutes')} />
+          <WholeNumberInput label="Minutes" {...form.getInputProps('minutes')} />
         </Grid.Col>
       </Grid>
       <PictureInput {...form.getInputProps('picture')} />

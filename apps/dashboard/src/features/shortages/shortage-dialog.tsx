@@ -1,11 +1,12 @@
 import type { Claim, HarvestLine } from '@food-basket/api/staff';
-import { Checkbox, Modal, NativeSelect, NumberInput, SimpleGrid, Text } from '@mantine/core';
+import { Checkbox, Modal, NativeSelect, SimpleGrid, Text } from '@mantine/core';
 import { useCallback, useMemo } from 'react';
 import { useFormat } from '../../data/coop.tsx';
 import { useList } from '../../data/use-read.ts';
 import { count, withUnit } from '../../data/words.ts';
 import { PeopleTouched } from '../../ui/confirm.tsx';
 import { FormDialog } from '../../ui/form/form-dialog.tsx';
+import { UnitsInput } from '../../ui/form/number-inputs.tsx';
 import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
 import { Loaded } from '../../ui/states.tsx';
 import { ClaimsTable } from './claims-table.tsx';
@@ -58,6 +59,7 @@ function ShortageForm({ date, product, claims, onClose }: Props & { claims: Clai
       sharing: 'alike' as Sharing,
       substitute_id: undefined as string | null | undefined,
       stop_selling: false,
+      isUnreadable: false,
     },
     toBody: ({ edits, substitute_id = substituteIn(claims), stop_selling }) => ({
       date,
@@ -76,19 +78,20 @@ function ShortageForm({ date, product, claims, onClose }: Props & { claims: Clai
       `Recorded. Notice sent to ${count(people_told, 'person', 'people')}.`,
     onSaved: onClose,
   });
-  const { edits, sharing, substitute_id = substituteIn(claims) } = form.values;
+  const { edits, sharing, isUnreadable, substitute_id = substituteIn(claims) } = form.values;
   const rows = useMemo(() => edited(stored, edits), [stored, edits]);
   const [ordered, missing] = [totalOf(rows, 'qty'), totalOf(rows, 'missing_qty')];
   const people = new Set(changedRows(rows, stored, substitute_id).map((row) => row.person_id)).size;
 
   const { setValues } = form;
   const changeRow = useCallback(
-    (row: Row) => setValues((values) => ({ edits: { ...values.edits, [row.id]: row } })),
+    (row: Row) =>
+      setValues((values) => ({ edits: { ...values.edits, [row.id]: row }, isUnreadable: false })),
     [setValues],
   );
   function shareOut(units: number, how: Sharing) {
     const shared = share(rows, units, how).map((row) => [row.id, row]);
-    setValues({ sharing: how, edits: Object.fromEntries(shared) });
+    setValues({ sharing: how, edits: Object.fromEntries(shared), isUnreadable: false });
   }
 
   return (
@@ -96,21 +99,20 @@ function ShortageForm({ date, product, claims, onClose }: Props & { claims: Clai
       form={form}
       title={`${withUnit(product)} fell short`}
       action="Record shortage"
-      disabled={people === 0}
+      disabled={isUnreadable || (people === 0 && product.overdrawn_qty === 0)}
       size={780}
       onClose={onClose}
     >
       <SimpleGrid cols={{ base: 1, xs: 3 }}>
-        <NumberInput
+        <UnitsInput
           label="Units missing"
           description={`${format.number(ordered - missing)} of ${format.number(ordered)} left for ${format.day(date)}`}
-          placeholder="0"
           data-autofocus
-          allowNegative={false}
-          allowDecimal={false}
           max={ordered}
-          value={missing || ''}
-          onChange={(units) => shareOut(Number(units), sharing)}
+          value={isUnreadable ? Number.NaN : missing}
+          onChange={(units) =>
+            Number.isNaN(units) ? setValues({ isUnreadable: true }) : shareOut(units, sharing)
+          }
         />
         <NativeSelect
           label="Take them from"

@@ -1,5 +1,5 @@
 import { appEndpoints, createClient } from '@food-basket/api';
-import { Anchor, Button, PasswordInput, Text, TextInput } from '@mantine/core';
+import { Alert, Anchor, Button, PasswordInput, Text, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { setToken } from '../../data/token.ts';
 import { useRead } from '../../data/use-read.ts';
@@ -8,7 +8,7 @@ import { Fields } from '../../ui/form/form.tsx';
 import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
 import { CodeInput } from './code-input.tsx';
 
-export function SignInPage() {
+export function SignInPage({ hasExpired }: { hasExpired: boolean }) {
   const coop = useRead('getCoop', {});
   const [needsCode, setNeedsCode] = useState(false);
   const form = useEndpointForm('signIn', {
@@ -26,6 +26,11 @@ export function SignInPage() {
   const codeField = form.getInputProps('code');
   return (
     <Door title="Staff sign-in" about={coop.data?.name ?? 'Food Basket'}>
+      {hasExpired && (
+        <Alert color="carrot" role="status">
+          Your session has ended. Sign in to carry on where you were.
+        </Alert>
+      )}
       <Fields form={form}>
         <TextInput
           label="E-mail"

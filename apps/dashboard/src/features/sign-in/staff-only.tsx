@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { Activity, type ReactNode, useState } from 'react';
 import { SWRConfig, type SWRConfiguration } from 'swr';
 import { CoopProvider } from '../../data/coop.tsx';
 import { isRefusal } from '../../data/errors.ts';
-import { useToken } from '../../data/token.ts';
+import { EXPIRED, useToken } from '../../data/token.ts';
+import { hasUnsavedWork } from '../../ui/form/leave-warning.ts';
 import { SignInPage } from './sign-in-page.tsx';
 
 const swr: SWRConfiguration = {
@@ -10,13 +11,27 @@ const swr: SWRConfiguration = {
   shouldRetryOnError: (error) => !isRefusal(error),
 };
 
-/** Asks for a sign-in in place of the page. Each session has its own cache, which ends with it. */
+/**
+ * Asks for a sign-in in place of the page. The page and its cache end with their session, unless
+ * that expired with something unsaved: then they wait, hidden, for the next sign-in.
+ */
 export function StaffOnly({ children }: { children: ReactNode }) {
   const token = useToken();
-  if (!token) return <SignInPage />;
+  const [last, setLast] = useState({ token, pageKey: token });
+  if (last.token !== token) {
+    const waits = token === EXPIRED ? hasUnsavedWork() : token && last.token === EXPIRED;
+    setLast({ token, pageKey: (waits && last.pageKey) || token });
+  }
   return (
-    <SWRConfig key={token} value={swr}>
-      <CoopProvider>{children}</CoopProvider>
-    </SWRConfig>
+    <>
+      {!token && <SignInPage hasExpired={token === EXPIRED} />}
+      {last.pageKey && (
+        <SWRConfig key={last.pageKey} value={swr}>
+          <Activity mode={token ? 'visible' : 'hidden'}>
+            <CoopProvider>{children}</CoopProvider>
+          </Activity>
+        </SWRConfig>
+      )}
+    </>
   );
 }

@@ -7,6 +7,8 @@ type IsDirty = () => boolean;
 
 const editors = new Set<IsDirty>();
 
+export const hasUnsavedWork = () => [...editors].some((isDirty) => isDirty());
+
 /** The browser asks before the tab closes or reloads with something unsaved. */
 export function useUnloadWarning(isDirty: IsDirty) {
   useWindowEvent('beforeunload', (event) => {
@@ -27,8 +29,7 @@ export function useLeaveWarning(isDirty: IsDirty) {
 export function useLeaveGuard() {
   const { state, proceed, reset } = useBlocker(
     ({ currentLocation, nextLocation }) =>
-      currentLocation.pathname !== nextLocation.pathname &&
-      [...editors].some((isDirty) => isDirty()),
+      currentLocation.pathname !== nextLocation.pathname && hasUnsavedWork(),
   );
   useEffect(() => {
     if (state !== 'blocked') return;

@@ -61,6 +61,8 @@ export function useEndpointForm<N extends Name, Values extends object>(
     event.stopPropagation();
     if (write.pending) return;
     const element = event.currentTarget;
+    if (element.querySelector('[data-uploading]'))
+      return setProblem('The photo is still uploading. Save once it shows.');
     const values = form.getValues();
     const endpoint: Endpoint = allEndpoints[name];
     const checked = check(endpoint.body ?? nothing, options.toBody?.(values) ?? values);

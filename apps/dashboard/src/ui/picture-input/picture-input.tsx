@@ -1,6 +1,6 @@
 import { Button, FileButton, Group, Input } from '@mantine/core';
 import { Images, Upload } from 'lucide-react';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState, useTransition } from 'react';
 import { messageOf } from '../../data/errors.ts';
 import { useWrite } from '../../data/use-write.ts';
 import { Picture } from '../picture.tsx';
@@ -18,6 +18,7 @@ interface Props {
 /** A bundled picture or an uploaded photo. */
 export function PictureInput({ value = null, onChange, fallback = null, error }: Props) {
   const upload = useWrite('uploadPhoto', { refresh: false });
+  const [isSending, startSending] = useTransition();
   const [browsing, setBrowsing] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   const forgetFile = useRef<() => void>(null);
@@ -40,7 +41,7 @@ export function PictureInput({ value = null, onChange, fallback = null, error }:
 
   return (
     <Input.Wrapper label="Picture" labelElement="div" error={failure ?? error}>
-      <Group gap="xs" mb={4}>
+      <Group gap="xs" mb={4} mod={{ uploading: isSending }}>
         <Picture picture={value ?? fallback} size={56} />
         <Button
           variant="default"
@@ -50,9 +51,13 @@ export function PictureInput({ value = null, onChange, fallback = null, error }:
         >
           Choose
         </Button>
-        <FileButton accept="image/jpeg,image/png,image/webp" onChange={send} resetRef={forgetFile}>
+        <FileButton
+          accept="image/jpeg,image/png,image/webp"
+          onChange={(file) => startSending(() => send(file))}
+          resetRef={forgetFile}
+        >
           {(props) => (
-            <Button {...props} variant="default" leftSection={<Upload />} loading={upload.pending}>
+            <Button {...props} variant="default" leftSection={<Upload />} loading={isSending}>
               Upload a photo
             </Button>
           )}

@@ -16,6 +16,8 @@ export interface Column<Row> {
   width?: number;
   /** For a column that shares: below this, the table scrolls sideways. */
   minWidth?: number;
+  /** Left out where there is little room, as on an upright tablet. It is still exported. */
+  isDetail?: boolean;
 }
 
 export const isNumeric = ({ kind }: Pick<Column<never>, 'kind'>) =>

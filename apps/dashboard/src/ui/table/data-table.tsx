@@ -1,6 +1,7 @@
 import type { Sheet } from '@food-basket/sheets';
 import { Card, Group, Text } from '@mantine/core';
-import { type ReactNode, useEffect } from 'react';
+import { useMediaQuery } from '@mantine/hooks';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { useFormat } from '../../data/coop.tsx';
 import type { Paging } from '../../data/use-paged-list.ts';
 import { count } from '../../data/words.ts';
@@ -38,8 +39,13 @@ const NARROWEST_COLUMN = 130;
 
 /** Every list of the dashboard: sortable, exportable, and drawing only the rows in view. */
 export function DataTable<Row extends object>(props: Props<Row>) {
-  const { name, columns, rowKey, onOpen, toolbar, empty, paging } = props;
-  const { rows, ...sorting } = useSortedRows(props.rows, columns);
+  const { name, rowKey, onOpen, toolbar, empty, paging } = props;
+  const { rows, ...sorting } = useSortedRows(props.rows, props.columns);
+  const isRoomy = useMediaQuery('(min-width: 75rem)', true, { getInitialValueInEffect: false });
+  const columns = useMemo(
+    () => props.columns.filter((column) => isRoomy || !column.isDetail),
+    [props.columns, isRoomy],
+  );
   const view = useVisibleRows(rows.length);
   const minWidth = columns.reduce(
     (sum, column) => sum + (column.width ?? column.minWidth ?? NARROWEST_COLUMN),
@@ -52,7 +58,7 @@ export function DataTable<Row extends object>(props: Props<Row>) {
   const format = useFormat();
   async function wholeSheet() {
     const all = paging?.hasMore ? await paging.loadAll() : rows;
-    return props.toSheet?.(all) ?? toSheet(all, columns, format);
+    return props.toSheet?.(all) ?? toSheet(all, props.columns, format);
   }
 
   return (

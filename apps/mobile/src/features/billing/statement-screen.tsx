@@ -1,4 +1,5 @@
 import type { Statement } from '@food-basket/api';
+import { statementSums } from '@food-basket/rules';
 import { useLocalSearchParams } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
@@ -42,19 +43,16 @@ function Contents({ statement }: { statement: Statement }) {
   // A statement keeps the currency that it was issued in.
   const formats = formatsFor(useTranslation().i18n.language, statement.currency);
   const { money, percent } = formats;
-  const { balance_cents, taxes } = statement;
+  const { taxes } = statement;
+  const { steps, total } = statementSums(statement);
   return (
     <Scroll>
       <Card ground="paleLeaf" border="paleLeaf">
-        <AmountRow label={t('opening')} amount={money(statement.opening_cents)} />
-        <AmountRow label={t('charges')} amount={money(statement.charges_cents)} />
-        <AmountRow label={t('payments')} amount={money(0 - statement.payments_cents)} />
+        {steps.map(({ word, cents }) => (
+          <AmountRow key={word} label={t(word)} amount={money(cents)} />
+        ))}
         <Divider />
-        <AmountRow
-          bold
-          label={t(balance_cents < 0 ? 'inCredit' : 'toPay')}
-          amount={money(Math.abs(balance_cents))}
-        />
+        <AmountRow bold label={t(total.word)} amount={money(total.cents)} />
       </Card>
       <EntriesCard entries={statement.entries} formats={formats} />
       {taxes.length > 0 && (

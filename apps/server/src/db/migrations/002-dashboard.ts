@@ -17,6 +17,13 @@ export function up(tx: Sql) {
       content bytea not null
     );
 
+    create table shortage (
+      date text not null,
+      product_id text not null references product (id),
+      available_qty integer not null,
+      primary key (date, product_id)
+    );
+
     alter table settings add column checklist_hidden boolean not null default false;
     alter table recipe add column servings integer;
     alter table recipe add column minutes integer;

@@ -27,6 +27,7 @@ export function up(tx: Sql) {
       charges_cents bigint not null,
       payments_cents bigint not null,
       balance_cents bigint not null,
+      paid_since_cents bigint not null,
       taxes text not null,
       unique (month, person_id)
     );

@@ -23,6 +23,7 @@ export interface BillingTables {
     charges_cents: number;
     payments_cents: number;
     balance_cents: number;
+    paid_since_cents: number;
     /** JSON. */
     taxes: string;
   };

@@ -45,6 +45,8 @@ export interface SalesTables {
     /** Credited for each missing default unit. */
     unit_credit_cents: Generated<number>;
   };
+  /** What there was of a product that fell short. Who goes without is on their lines. */
+  shortage: { date: string; product_id: string; available_qty: number };
   trade_order: {
     id: string;
     client_id: string;

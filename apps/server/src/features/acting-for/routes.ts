@@ -4,6 +4,7 @@ import { getProfile } from '../accounts/profiles.ts';
 import { getBasket, listBaskets } from '../baskets/read-baskets.ts';
 import { readSettled } from '../baskets/read-settled.ts';
 import { listOrders } from '../orders/read-orders.ts';
+import { listStandingOrders } from '../standing-orders/read-standing.ts';
 import { cancelBasketFor, memberOf, reinstateBasket, saveBasketFor } from './baskets.ts';
 import { placeOrderFor } from './orders.ts';
 
@@ -29,5 +30,7 @@ export const actingForRoutes = {
     await getProfile(context, params.id, 'trade');
     return listOrders(context, params.id, query.cursor);
   },
+  listStandingOrdersFor: async (context, { params }) =>
+    wholeList(await listStandingOrders(context, await getProfile(context, params.id, 'trade'))),
   placeOrderFor: (context, { params, body }) => placeOrderFor(context, params.id, body),
 } satisfies Routes;

@@ -27,13 +27,15 @@ export function closedMonths({ tx }: Context) {
 async function draftStatements(context: Context, month: string) {
   const { tx } = context;
   const opening = await balancesAtEndOf(context, await lastClosedMonth(context));
-  const entries = await tx
+  const unissued = await tx
     .selectFrom('entry')
-    .select(['person_id', 'kind', 'amount_cents', 'lines'])
+    .select(['person_id', 'kind', 'date', 'amount_cents', 'lines'])
     .where('month', 'is', null)
-    .where('date', '<=', lastDayOf(month))
     .execute();
+  const entries = unissued.filter(({ date }) => monthOf(date) <= month);
+  const later = unissued.filter(({ date }) => monthOf(date) > month);
   const byPerson = Map.groupBy(entries, (entry) => entry.person_id);
+  const laterByPerson = Map.groupBy(later, (entry) => entry.person_id);
   const people = await tx.selectFrom('profile').select(['id', 'display_name as name']).execute();
 
   const drafts = people
@@ -42,7 +44,9 @@ async function draftStatements(context: Context, month: string) {
     .map((person) => {
       const own = byPerson.get(person.id) ?? [];
       const { due_cents: _, ...figures } = balanceAfter(opening.get(person.id) ?? 0, own);
-      return { person, figures, entries: own };
+      const paid = balanceAfter(0, laterByPerson.get(person.id) ?? []).payments_cents;
+      const paid_since_cents = Math.max(0, Math.min(paid, figures.balance_cents));
+      return { person, figures: { ...figures, paid_since_cents }, entries: own };
     });
   const { charges_cents, payments_cents } = balanceAfter(0, entries);
   return { drafts, totals: { month, statements: drafts.length, charges_cents, payments_cents } };

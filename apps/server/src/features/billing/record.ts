@@ -39,6 +39,16 @@ export async function recordEntries(
   return entries.map(({ id }) => id);
 }
 
+/** Keeps two staff from each recording the same payment. */
+export function requireSeen(balance: number, seen = balance): void {
+  if (seen !== balance)
+    throw wrongField(
+      'seen_balance_cents',
+      'A balance has changed meanwhile, so a colleague may have recorded this. Check the new figures first.',
+      'conflict',
+    );
+}
+
 /** A statement never changes, so an entry that is on one is reversed instead of removed. */
 export async function undoEntry({ tx }: Context, id: string): Promise<void> {
   const entry = found(

@@ -6,7 +6,7 @@ import { getBalance, listBalances } from './balances.ts';
 import { chargeDue } from './charge.ts';
 import { closedMonths, closeMonthAndTell, previewNextMonth } from './close-month.ts';
 import { printMonth } from './print-month.ts';
-import { recordEntries, undoEntry } from './record.ts';
+import { recordEntries, requireSeen, undoEntry } from './record.ts';
 import { statementPage } from './statement-page.ts';
 import { getStatement, listStatements } from './statements.ts';
 
@@ -41,10 +41,17 @@ export const billingRoutes = {
     },
   },
   async recordEntry(context, { body }) {
+    if (body.seen_balance_cents !== undefined) {
+      const { balance_cents } = await getBalance(context, body.person_id, 'en');
+      requireSeen(balance_cents, body.seen_balance_cents);
+    }
     const [id = ''] = await recordEntries(context, [body]);
     return { id };
   },
   async recordPayments(context, { body: { payments, ...details } }) {
+    const balances = new Map((await listBalances(context)).map((each) => [each.id, each]));
+    for (const { person_id, seen_balance_cents } of payments)
+      requireSeen(balances.get(person_id)?.balance_cents ?? 0, seen_balance_cents);
     await recordEntries(
       context,
       payments.map((payment) => ({ ...payment, ...details, kind: 'payment' })),

@@ -1,5 +1,5 @@
 import type { Entry } from '@food-basket/api';
-import type { Language } from '@food-basket/rules';
+import { type Language, statementSums } from '@food-basket/rules';
 import escapeHtml from 'escape-html';
 import { LRUCache } from 'lru-cache';
 import { LOCALES } from '../../texts/translator.ts';
@@ -57,7 +57,8 @@ function entryRows(
 
 function sheet({ statement, language }: WordedStatement, formats: Formats) {
   const { words, money, rate } = formats;
-  const { taxes, balance_cents, payment_instructions } = statement;
+  const { taxes, payment_instructions } = statement;
+  const { steps, total } = statementSums(statement);
   const taxRows = taxes.map(({ tax_rate, gross_cents, tax_cents }) =>
     row('td', [
       rate(tax_rate),
@@ -79,10 +80,7 @@ ${statement.entries.map((entry) => `<tbody>${entryRows(entry, formats)}</tbody>`
 <div class="sums">
 ${taxes.length > 0 ? `<table>${tag('caption', words.taxIncluded)}${row('th', [words.rate, words.net, words.tax, words.gross])}${taxRows.join('')}</table>` : ''}
 <table class="balance">
-${row('td', [words.opening, money(statement.opening_cents)])}
-${row('td', [words.charges, money(statement.charges_cents)])}
-${row('td', [words.payments, money(-statement.payments_cents)])}
-${row('td', [balance_cents < 0 ? words.inCredit : words.toPay, money(Math.abs(balance_cents))])}
+${[...steps, total].map(({ word, cents }) => row('td', [words[word], money(cents)])).join('')}
 </table>
 </div>
 ${payment_instructions && `<footer>${tag('h3', words.howToPay)}${tag('p', payment_instructions)}</footer>`}

@@ -1,4 +1,5 @@
 import type { MailKind } from '@food-basket/api/staff';
+import { statementSums } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { createTranslator } from '../../texts/translator.ts';
 import type { Account } from '../accounts/accounts.ts';
@@ -75,28 +76,19 @@ const WRITERS: Record<MailKind, (desk: Desk) => Promise<Letter | undefined>> = {
   async statement(desk) {
     const { context, reader, subjectId, t } = desk;
     const worded = await getStatement(context, { id: subjectId }, reader.language);
-    const { month, currency, balance_cents, payment_instructions, ...figures } = worded.statement;
+    const { month, currency, payment_instructions } = worded.statement;
+    const { steps, total, isToPay } = statementSums(worded.statement);
     const words = STATEMENT_WORDS[reader.language];
-    const row = (label: string, cents: number) => ({
-      label,
+    const row = ({ word, cents }: { word: keyof typeof words; cents: number }) => ({
+      label: words[word],
       amount: t('amount', { cents, currency }),
     });
     return {
       subject: t('statement.subject', { month }),
       body: t('statement.body', { month }),
-      rows: [
-        row(words.opening, figures.opening_cents),
-        row(words.charges, figures.charges_cents),
-        row(words.payments, 0 - figures.payments_cents),
-        {
-          ...row(balance_cents < 0 ? words.inCredit : words.toPay, Math.abs(balance_cents)),
-          isTotal: true,
-        },
-      ],
+      rows: [...steps.map(row), { ...row(total), isTotal: true }],
       closing:
-        balance_cents > 0 && payment_instructions
-          ? `${words.howToPay}\n${payment_instructions}`
-          : undefined,
+        isToPay && payment_instructions ? `${words.howToPay}\n${payment_instructions}` : undefined,
       link: appLink(desk),
       attachment: {
         filename: `${words.statement} ${month}.html`,

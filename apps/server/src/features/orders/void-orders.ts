@@ -24,7 +24,7 @@ export async function voidOrder(context: Context, id: string): Promise<OrderDeta
   return getOrder(context, id);
 }
 
-/** Voids placed orders and returns their stock. Units lost to a shortage do not go back on sale. */
+/** Voids placed orders and returns their stock. What fell short or was collected does not go back on sale. */
 export async function voidOrders(context: Context, orderIds: readonly string[]): Promise<void> {
   const { tx, now } = context;
   for (const ids of chunks(orderIds)) {
@@ -34,6 +34,7 @@ export async function voidOrders(context: Context, orderIds: readonly string[]):
       .selectAll('order_line')
       .where('order_id', 'in', ids)
       .where('voided_at', 'is', null)
+      .where('progress', '!=', 'collected')
       .execute();
     await moveStock(
       context,

@@ -8,6 +8,7 @@ import { addUnits, type Units } from './units.ts';
 /** The totals of every product on these lines, in the order of the stall. */
 export async function harvestOf(
   { tx }: Context,
+  date: string,
   basketLines: readonly LineToPack[],
   orderLines: readonly OrderLine[],
 ): Promise<HarvestLine[]> {
@@ -35,6 +36,10 @@ export async function harvestOf(
   const products = await tx
     .selectFrom('product')
     .innerJoin('category', 'category.id', 'category_id')
+    .leftJoin('shortage', (join) =>
+      join.on('date', '=', date).onRef('product_id', '=', 'product.id'),
+    )
+    .select('available_qty')
     .select(['product.id', 'product.name', 'unit', 'category.name as category_name', 'sort'])
     .select((eb) => eb.fn.coalesce('product.picture', 'category.picture').as('picture'))
     .execute();
@@ -46,8 +51,9 @@ export async function harvestOf(
         byName({ name: a.category_name }, { name: b.category_name }) ||
         byName(a, b),
     )
-    .map(({ sort: _sort, ...product }) => {
+    .map(({ sort: _sort, available_qty, ...product }) => {
       const sum = (name: keyof typeof sums) => sums[name].get(product.id) ?? 0;
+      const supplied = sum('default') + sum('added') + sum('trade') - sum('missing');
       return {
         ...product,
         default_qty: sum('default'),
@@ -55,8 +61,8 @@ export async function harvestOf(
         trade_qty: sum('trade'),
         missing_qty: sum('missing'),
         substitute_qty: sum('substitute'),
-        packed_qty:
-          sum('default') + sum('added') + sum('trade') - sum('missing') + sum('substitute'),
+        packed_qty: supplied + sum('substitute'),
+        overdrawn_qty: Math.max(0, supplied - (available_qty ?? supplied)),
       };
     });
 }

@@ -5,6 +5,7 @@ import { basketsToPack } from './baskets-to-pack.ts';
 import { openUntil, ordersOn } from './day.ts';
 import { harvestOf } from './harvest.ts';
 import { selectPlacedOrders, withLines } from './placed-orders.ts';
+import { standingToCome } from './standing-to-come.ts';
 import { commonest, difference, type Units } from './units.ts';
 
 /** The totals are added up from the very baskets and orders that are listed, so the sheets agree. */
@@ -19,6 +20,7 @@ export async function getPackingList(context: Context, date: string): Promise<Pa
   );
   const harvest = await harvestOf(
     context,
+    date,
     baskets.flatMap(({ lines }) => lines),
     orders.flatMap(({ lines }) => lines),
   );
@@ -49,6 +51,7 @@ export async function getPackingList(context: Context, date: string): Promise<Pa
   return {
     date,
     open_until_local: await openUntil(context, date),
+    standing_to_come: await standingToCome(context, date),
     harvest,
     pickup_points: points.filter(({ id }) => used.has(id)).sort(byName),
     standards: standards.map(({ units, ...plan }) => ({ ...plan, lines: inStallOrder(units) })),

@@ -25,6 +25,7 @@ export async function setShortage(context: Context, shortage: Shortage) {
   ];
 
   await moveSubstitutes(context, made, product, substitute);
+  await keepAvailable(context, shortage, [...baskets, ...orders]);
   if (shortage.stop_selling) {
     await moveStock(context, [
       { product_id, delta: -product.stock, kind: 'count', reason: 'Fell short' },
@@ -47,6 +48,23 @@ function requireClaims({ cuts }: Shortage, claims: readonly (BasketClaim | Order
       'Some of these baskets or orders have changed meanwhile. Check the list, and record it again.',
     );
   }
+}
+
+/** So that the packing list can tell when later changes ask for more than there is. */
+async function keepAvailable(
+  { tx }: Context,
+  { date, product_id, cuts }: Shortage,
+  claims: readonly (BasketClaim | OrderClaim)[],
+) {
+  const missingById = new Map([...claims, ...cuts].map((each) => [each.id, each.missing_qty]));
+  const missing = missingById.values().reduce((sum, qty) => sum + qty, 0);
+  const available_qty = claims.reduce((sum, claim) => sum + claim.qty, 0) - missing;
+  await tx
+    .deleteFrom('shortage')
+    .where((eb) => eb.and({ date, product_id }))
+    .execute();
+  if (missing > 0)
+    await tx.insertInto('shortage').values({ date, product_id, available_qty }).execute();
 }
 
 /** Only the cuts that change something, so that nobody is told the same twice. */

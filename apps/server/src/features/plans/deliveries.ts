@@ -48,7 +48,8 @@ export async function listDeliveries(
     .selectFrom('plan_line')
     .innerJoin('product', 'product.id', 'product_id')
     .innerJoin('category', 'category.id', 'category_id')
-    .select(['plan_id', 'week', 'product_id', 'product.name', 'unit', 'price_cents', 'default_qty'])
+    .select(['plan_id', 'week', 'product_id', 'product.name', 'unit', 'price_cents'])
+    .select(['active', 'default_qty'])
     .select((eb) => eb.fn.coalesce('product.picture', 'category.picture').as('picture'))
     .where('week', '>=', monday)
     .where('week', '<=', sunday)
@@ -77,14 +78,14 @@ export async function listDeliveries(
         (sum, row) => sum + row.baskets,
         planned ? expected(planned) : 0,
       );
-      const is_open = terms.edit_cutoff > now;
-      if (stored.length === 0 && baskets === 0 && !(plan.active && is_open)) return [];
+      const canGetBaskets = plan.active && terms.edit_cutoff > now;
+      if (stored.length === 0 && baskets === 0 && !canGetBaskets) return [];
       return {
         plan_id: plan.id,
         plan_name: plan.name,
         date: terms.delivery_date,
         cutoff_local: toWallTime(terms.edit_cutoff, settings.time_zone),
-        is_open,
+        is_open: terms.delivery_date >= today,
         is_closed_day: isShut(terms.delivery_date, null),
         price_cents: terms.price_cents,
         baskets,

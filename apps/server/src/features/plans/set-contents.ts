@@ -51,7 +51,7 @@ export async function previewContents(context: Context, deliveries: readonly Con
     const extras = await basketsIn(context, plan_id, weekOf(date))
       .innerJoin('basket_line', 'basket_id', 'basket.id')
       .select(['member_id', 'product_id', 'added_qty'])
-      .where('edit_cutoff', '>', context.now)
+      .where('delivery_date', '>=', context.today)
       .where('added_qty', '>', 0)
       .execute();
     for (const { member_id, product_id, added_qty } of extras)
@@ -70,22 +70,18 @@ function basketsIn({ tx }: Context, planId: string, week: string) {
 
 /** Cancelled ones too, since staff may reinstate them. Refuses a delivery that cannot be planned. */
 async function openBaskets(context: Context, planId: string, week: string) {
-  const { tx, now } = context;
+  const { tx, today } = context;
   const plan = found(
     await tx.selectFrom('plan').selectAll().where('id', '=', planId).executeTakeFirst(),
     'plan',
   );
   const baskets = await basketsIn(context, planId, week)
-    .select(['id', 'status', 'edit_cutoff'])
+    .select(['id', 'status', 'delivery_date'])
     .execute();
   const planned = termsIn(context, plan, week);
-  const cutoffs = baskets.length > 0 ? baskets : planned ? [planned] : [];
-  if (cutoffs.length === 0)
-    throw new Refusal('invalid', `${plan.name} has no delivery in that week`);
-  if (cutoffs.every((each) => each.edit_cutoff <= now))
-    throw new Refusal(
-      'not_editable',
-      `That delivery of ${plan.name} is past its cutoff. Record a shortage to change it.`,
-    );
-  return baskets.filter((basket) => basket.edit_cutoff > now);
+  const days = baskets.length > 0 ? baskets : planned ? [planned] : [];
+  if (days.length === 0) throw new Refusal('invalid', `${plan.name} has no delivery in that week`);
+  if (days.every((each) => each.delivery_date < today))
+    throw new Refusal('not_editable', `That delivery of ${plan.name} is over`);
+  return baskets.filter((basket) => basket.delivery_date >= today);
 }

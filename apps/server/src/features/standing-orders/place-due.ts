@@ -9,11 +9,18 @@ import {
 import { type Context, read, write } from '../../context.ts';
 import type { Services } from '../../services.ts';
 import { findProfile } from '../accounts/profiles.ts';
+import { readClosedDays } from '../calendar/closed-days.ts';
 import { listPickupPoints } from '../calendar/pickup-points.ts';
 import type { NoticeContent } from '../notices/kinds/index.ts';
 import { notify } from '../notices/send-notices.ts';
 import { placeOnce } from './place-once.ts';
-import { isOnWeekdays, pointOf, type StandingRow, selectStanding } from './read-standing.ts';
+import {
+  isOnWeekdays,
+  pointOf,
+  type StandingRow,
+  selectActiveStanding,
+  selectStanding,
+} from './read-standing.ts';
 
 /** After a long stop, older pickups are no longer worth a notice. */
 const REPORTED_DAYS = 7;
@@ -36,24 +43,13 @@ function dueDates(context: Context, row: StandingRow, point: PickupPoint | undef
   );
 }
 
-async function isClosure({ tx }: Context, point: PickupPoint | undefined, date: string) {
-  const closures = await tx
-    .selectFrom('closure')
-    .select('pickup_point_id')
-    .where('from_date', '<=', date)
-    .where('to_date', '>=', date)
-    .execute();
-  return closures.some(
-    ({ pickup_point_id }) => pickup_point_id === null || pickup_point_id === point?.id,
-  );
-}
-
 /** Gives each due date its one turn, and records that in the same transaction. */
 export async function takeTurns(context: Context, client: Profile, row: StandingRow) {
   const point = await pointOf(context, client);
+  const isShut = await readClosedDays(context);
   const notices: NoticeContent[] = [];
   for (const date of dueDates(context, row, point)) {
-    if (await isClosure(context, point, date)) continue;
+    if (isShut(date, point?.id ?? null)) continue;
     if (!point?.active || !point.weekdays.includes(weekdayOf(date))) {
       notices.push({ kind: 'standing_no_pickup', params: { date } });
     } else if (context.wallNow >= orderCutoff(point, date)) {
@@ -75,15 +71,7 @@ export async function takeTurns(context: Context, client: Profile, row: Standing
 
 async function findDue(context: Context) {
   const points = new Map((await listPickupPoints(context)).map((point) => [point.id, point]));
-  const rows = await selectStanding(context)
-    .innerJoin('profile', 'profile.id', 'client_id')
-    .innerJoin('account', 'account.id', 'client_id')
-    .select('profile.pickup_point_id')
-    .where('account.active', '=', true)
-    // When stock is short, the longest-standing order is served first.
-    .orderBy('standing_order.created_at')
-    .orderBy('standing_order.id')
-    .execute();
+  const rows = await selectActiveStanding(context).execute();
   return rows.filter((row) => dueDates(context, row, points.get(row.pickup_point_id ?? '')).length);
 }
 

@@ -9,6 +9,17 @@ export const selectStanding = ({ tx }: Context) =>
     .selectFrom('standing_order')
     .select(['standing_order.id', 'client_id', 'weekdays', 'paused', 'handled_through']);
 
+/** Those that run. When stock is short, the longest-standing is served first. */
+export const selectActiveStanding = (context: Context) =>
+  selectStanding(context)
+    .innerJoin('profile', 'profile.id', 'client_id')
+    .innerJoin('account', 'account.id', 'client_id')
+    .select(['profile.pickup_point_id', 'display_name as client_name'])
+    .where('account.active', '=', true)
+    .where('paused', '=', false)
+    .orderBy('standing_order.created_at')
+    .orderBy('standing_order.id');
+
 export type StandingRow = Awaited<ReturnType<typeof findStanding>>;
 
 export async function findStanding(context: Context, client: Profile, id: string) {

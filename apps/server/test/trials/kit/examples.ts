@@ -68,6 +68,7 @@ const SPECIAL = {
   openPasswordLink: withLink,
   setPassword: withLink,
   listOrdersFor: forChef,
+  listStandingOrdersFor: forChef,
   placeOrderFor: forChef,
   previewImport: withProductList,
   applyImport: withProductList,

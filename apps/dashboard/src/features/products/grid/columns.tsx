@@ -21,16 +21,8 @@ const tick = (
   width,
 });
 
-export function gridColumns(
-  categories: Category[],
-  { archived, roomy }: Record<'archived' | 'roomy', boolean>,
-): Column<StaffProduct>[] {
+export function gridColumns(categories: Category[], archived: boolean): Column<StaffProduct>[] {
   const names = new Map(categories.map(({ id, name }) => [id, name]));
-  // An upright tablet has no room for these, and finds them under Details.
-  const extras: Column<StaffProduct>[] = [
-    { ...editable('category_id', 136), value: ({ category_id }) => names.get(category_id) ?? null },
-    { ...editable('tax_rate', 68), kind: 'number', value: ({ tax_rate }) => tax_rate / 100 },
-  ];
   return [
     {
       header: HEADERS.name,
@@ -41,7 +33,17 @@ export function gridColumns(
     { ...editable('stock', 120), kind: 'number' },
     { ...editable('price_cents', 92), kind: 'money' },
     editable('unit', 104),
-    ...(roomy ? extras : []),
+    {
+      ...editable('category_id', 136),
+      value: ({ category_id }) => names.get(category_id) ?? null,
+      isDetail: true,
+    },
+    {
+      ...editable('tax_rate', 68),
+      kind: 'number',
+      value: ({ tax_rate }) => tax_rate / 100,
+      isDetail: true,
+    },
     ...(archived ? [tick('active', 92)] : [tick('for_baskets', 88), tick('for_trade', 72)]),
     { header: 'More', cell: (product) => <ButtonsCell product={product} />, width: 92 },
   ];

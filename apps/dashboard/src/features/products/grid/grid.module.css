@@ -50,6 +50,14 @@
   gap: 0.875rem;
   align-items: center;
   font-weight: 600;
+
+  /* Names often differ only at their end. */
+  & .cell {
+    height: auto;
+    min-height: 2.375rem;
+    line-height: 1.2;
+    white-space: normal;
+  }
 }
 
 .level {

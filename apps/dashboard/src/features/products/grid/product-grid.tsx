@@ -1,7 +1,7 @@
 import type { Category, List } from '@food-basket/api';
 import type { StaffProduct } from '@food-basket/api/staff';
 import { Kbd, Text } from '@mantine/core';
-import { useHotkeys, useMediaQuery } from '@mantine/hooks';
+import { useHotkeys } from '@mantine/hooks';
 import { Carrot, SearchX } from 'lucide-react';
 import { useMemo } from 'react';
 import type { KeyedMutator } from 'swr';
@@ -42,11 +42,7 @@ const hint = (
 export function ProductGrid({ products, categories, mutate, open }: Props) {
   const { unsaved, edit, undo } = useEdits(mutate, categories);
   const { matches, toolbar, archived } = useProductFilters(products, categories);
-  const roomy = useMediaQuery('(min-width: 60rem)', true, { getInitialValueInEffect: false });
-  const columns = useMemo(
-    () => gridColumns(categories, { archived, roomy }),
-    [categories, archived, roomy],
-  );
+  const columns = useMemo(() => gridColumns(categories, archived), [categories, archived]);
   const grid = useMemo(() => ({ categories, edit, open }), [categories, edit, open]);
   const rows = useMemo(
     () => matches.map((product) => withEdits(product, unsaved)),
