@@ -1,4 +1,4 @@
-import { basketOn, setContents } from '../../apps/server/test/kit/plans.ts';
+import { addPlan, basketOn, setContents, setPlan } from '../../apps/server/test/kit/plans.ts';
 import { expect, expectAccessible, screenshot, signInToDashboard, test } from '../kit/index.ts';
 import { pickProduct } from './steps.ts';
 
@@ -79,4 +79,25 @@ test('a coordinator makes a plan, fills two weeks and closes a third', async ({ 
   await press('Close these days');
   await expect(page.getByRole('row', { name: /Every pickup point/ })).toContainText('15 Oct 2026');
   expect((await basketOn(ana, '2026-10-15')).status).toBe('cancelled');
+});
+
+test('a plan set for everyone leaves out those who are leaving', async ({ page, coop }) => {
+  const [ana, ben] = [
+    await coop.addMember({ display_name: 'Ana' }),
+    await coop.addMember({ display_name: 'Ben' }),
+  ];
+  const [small] = [await addPlan(coop), await addPlan(coop, { name: 'Family' })];
+  await setPlan(coop, [ana], small);
+  await setPlan(coop, [ben], small, { end_date: '2026-10-16' });
+  await signInToDashboard(page, coop.staff, '/admin/plans');
+
+  await page.getByRole('button', { name: 'Set the plan of these 2' }).click();
+  const dialog = page.getByRole('dialog');
+  await dialog.getByLabel('Start', { exact: true }).fill('2026-11-01');
+  await dialog.getByLabel('Plan', { exact: true }).selectOption('Family');
+  await expect(dialog).toContainText('This affects 1 person');
+  await screenshot(page, 'plan-for-many');
+  await dialog.getByRole('button', { name: 'Set plan' }).click();
+  await expect(page.getByRole('row', { name: 'Ana' })).toContainText('Family1 Nov 2026');
+  await expect(page.getByRole('row', { name: 'Ben' })).toContainText(/Small.*16 Oct 2026/);
 });

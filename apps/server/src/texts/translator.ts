@@ -6,6 +6,7 @@ import { checkCatalogs } from './check-catalogs.ts';
 export const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es', fr: 'fr', de: 'de' };
 
 const MONTH: Intl.DateTimeFormatOptions = { month: 'long', year: 'numeric', timeZone: 'UTC' };
+const WEEKDAY: Intl.DateTimeFormatOptions = { weekday: 'long', timeZone: 'UTC' };
 const DAY: Intl.DateTimeFormatOptions = {
   weekday: 'long',
   day: 'numeric',
@@ -23,7 +24,8 @@ const moneyFormats = new LRUCache<string, Intl.NumberFormat>({
 
 /**
  * Gives each language's `t` for a set of catalogs. Besides i18next's own formats (`list`), texts can
- * use `{{date, day}}` for a plain date, `{{dates, days}}` for several, `{{month, month}}`, and `{{cents, money}}`, which needs `currency` among the options.
+ * use `{{date, day}}` for a plain date, `{{dates, days}}` for several, `{{date, weekday}}`,
+ * `{{month, month}}`, and `{{cents, money}}`, which needs `currency` among the options.
  */
 export function createTranslator(
   catalogs: Record<Language, ResourceLanguage>,
@@ -38,14 +40,12 @@ export function createTranslator(
     // These texts are plain; whatever puts them in HTML escapes them whole.
     interpolation: { escapeValue: false },
   });
-  i18n.services.formatter?.addCached('day', (language) => {
-    const format = new Intl.DateTimeFormat(LOCALES[language as Language], DAY);
-    return (date: string) => format.format(new Date(date));
-  });
-  i18n.services.formatter?.addCached('month', (language) => {
-    const format = new Intl.DateTimeFormat(LOCALES[language as Language], MONTH);
-    return (month: string) => format.format(new Date(month));
-  });
+  for (const [name, options] of Object.entries({ day: DAY, weekday: WEEKDAY, month: MONTH })) {
+    i18n.services.formatter?.addCached(name, (language) => {
+      const format = new Intl.DateTimeFormat(LOCALES[language as Language], options);
+      return (date: string) => format.format(new Date(date));
+    });
+  }
   i18n.services.formatter?.addCached('days', (language) => {
     const format = new Intl.DateTimeFormat(LOCALES[language as Language], DAY);
     const list = new Intl.ListFormat(LOCALES[language as Language]);

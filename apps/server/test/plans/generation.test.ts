@@ -125,7 +125,12 @@ describe('a change of plan', () => {
     });
     expect((await basketOn(member, '2026-10-16')).status).toBe('cancelled');
     expect(await basketsOf(member)).toHaveLength(9);
-    expect(await noticesOf(member)).toMatchObject([{ title: 'Your basket dates have changed' }]);
+    expect(await noticesOf(member)).toMatchObject([
+      {
+        title: 'Your basket dates have changed',
+        body: expect.stringContaining('Its day is Friday'),
+      },
+    ]);
   });
 
   test('a new weekday neither doubles nor drops this week’s basket', async ({ coop }) => {

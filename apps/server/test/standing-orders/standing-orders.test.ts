@@ -1,6 +1,5 @@
 import { describe, expect } from 'vitest';
 import { readConfig } from '../../src/config.ts';
-import { write } from '../../src/context.ts';
 import { placeStandingOrders } from '../../src/features/standing-orders/place-due.ts';
 import { startServer } from '../../src/server.ts';
 import { refusal, test } from '../kit/index.ts';
@@ -149,19 +148,26 @@ describe('a standing order', () => {
     expect((await chef.call('listOrders')).saved_order_id).toBe(order_id);
   });
 
-  test('skips a closure', async ({ coop }) => {
+  test('skips a closure, and the client is told when it is added and removed', async ({ coop }) => {
     const { chef, runAt, notices } = await setUp(coop);
-    const closure = {
-      id: 'shut',
-      from_date: '2026-09-30',
-      to_date: '2026-10-02',
-      pickup_point_id: null,
-    };
-    await write(coop.services, ({ tx }) => tx.insertInto('closure').values(closure).execute());
+    const days = { from_date: '2026-09-30', to_date: '2026-10-02' };
+    expect(await coop.staff.call('previewClosure', { query: days })).toMatchObject({
+      people: 1,
+      hits: [{ kind: 'standing', date: '2026-10-01' }],
+    });
+    await coop.staff.call('createClosure', { body: days });
+    const { id } = await coop.staff.call('createClosure', {
+      body: { ...days, to_date: '2026-10-08' },
+    });
+    await coop.staff.call('deleteClosure', { params: { id } });
 
     expect((await chef.call('listStandingOrders')).items[0].next.pickup_date).toBe('2026-10-08');
     expect(await runAt('2026-09-29T08:00')).toEqual([]);
-    expect(await notices()).toEqual([]);
+    expect((await notices()).map(({ body }) => body.split(',')[0])).toEqual([
+      'The pickup point is open on Thursday 8 October after all',
+      'The pickup point is closed on Thursday 8 October',
+      'The pickup point is closed on Thursday 1 October',
+    ]);
     expect(await runAt('2026-10-06T08:00')).toEqual(['2026-10-08']);
   });
 

@@ -32,19 +32,20 @@ const closure = object({
   pickup_point_id: nullable(id),
   pickup_point_name: nullable(anyText),
   reason: anyText,
-  /** The members with a basket that it cancelled and that is still before its cutoff. */
+  /** The members with a basket that it cancelled and whose day is not over. */
   members_waiting: anyInteger,
 });
 export type Closure = Infer<typeof closure>;
 
 const closureHit = object({
-  kind: oneOf(['basket', 'order']),
+  /** `standing` is an order that a standing order has yet to place. */
+  kind: oneOf(['basket', 'order', 'standing']),
   id,
   person_id: id,
   person_name: anyText,
   date,
   pickup_point_name: nullable(anyText),
-  total_cents: anyInteger,
+  total_cents: nullable(anyInteger),
 });
 export type ClosureHit = Infer<typeof closureHit>;
 
@@ -78,7 +79,7 @@ export const closureEndpoints = defineEndpoints({
     method: 'DELETE',
     path: '/staff/closures/:id',
     access: 'staff',
-    summary: 'Open the days again, and bring back the baskets that are before their cutoff',
+    summary: 'Open the days again, and bring back the baskets whose day is not over',
     answer: object({ id }),
   },
 });

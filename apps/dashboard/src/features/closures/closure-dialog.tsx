@@ -11,9 +11,11 @@ import { Loaded } from '../../ui/states.tsx';
 import type { Column } from '../../ui/table/column.ts';
 import { DataTable } from '../../ui/table/data-table.tsx';
 
+const KINDS = { basket: 'Basket', order: 'Order', standing: 'Standing order' };
+
 const COLUMNS: Column<ClosureHit>[] = [
   { header: 'Person', value: (hit) => hit.person_name },
-  { header: 'What', value: ({ kind }) => (kind === 'basket' ? 'Basket' : 'Order'), width: 84 },
+  { header: 'What', value: ({ kind }) => KINDS[kind], width: 140 },
   { header: 'Date', kind: 'date', value: ({ date }) => date, width: 120 },
   { header: 'Pickup point', value: (hit) => hit.pickup_point_name },
   { header: 'Total', kind: 'money', value: (hit) => hit.total_cents, width: 104 },
@@ -97,7 +99,7 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
                     name="Baskets and orders to cancel"
                     rows={hits}
                     columns={COLUMNS}
-                    rowKey={({ id }) => id}
+                    rowKey={({ id, date }) => id + date}
                     maxHeight="14rem"
                     toolbar={
                       <Text fw={600}>
@@ -106,6 +108,12 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
                       </Text>
                     }
                   />
+                )}
+                {hits.length > 0 && (
+                  <Text size="xs" c="dimmed">
+                    If you open these days again, the baskets come back, but not extras or placed
+                    orders.
+                  </Text>
                 )}
               </>
             );

@@ -27,7 +27,7 @@ function ReopenButton({ closure }: { closure: Closure }) {
   async function reopen() {
     const isSure = await confirm({
       title: 'Open these days again?',
-      body: 'Baskets that are still before their cutoff come back, without their extras, and their members are told. Cancelled orders stay cancelled.',
+      body: 'Baskets from today on come back, without their extras, and standing orders run again. Those people are told. Cancelled orders stay cancelled.',
       people: closure.members_waiting,
       action: 'Open again',
     });

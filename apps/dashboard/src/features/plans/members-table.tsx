@@ -3,6 +3,7 @@ import { searchKey } from '@food-basket/rules';
 import { Button, NativeSelect } from '@mantine/core';
 import { Users } from 'lucide-react';
 import { useMemo, useState } from 'react';
+import { useCoop } from '../../data/coop.tsx';
 import { count } from '../../data/words.ts';
 import { SearchInput } from '../../ui/search-input.tsx';
 import { Empty } from '../../ui/states.tsx';
@@ -18,18 +19,20 @@ const COLUMNS: Column<PlanMember>[] = [
 ];
 
 export function MembersTable({ members, plans }: { members: PlanMember[]; plans: Plan[] }) {
+  const { today } = useCoop();
   const [search, setSearch] = useState('');
   const [show, setShow] = useState('all');
   const [editing, setEditing] = useState<PlanMember[] | null>(null);
   const keys = useMemo(() => members.map((member) => searchKey(member.display_name)), [members]);
   const rows = useMemo(() => {
     const wanted = searchKey(search);
+    const planOf = ({ membership }: PlanMember) =>
+      membership && (membership.end_date ?? today) >= today ? membership.plan_id : 'none';
     return members.filter(
-      ({ membership }, index) =>
-        keys[index]?.includes(wanted) &&
-        (show === 'all' || show === (membership?.plan_id ?? 'none')),
+      (member, index) =>
+        keys[index]?.includes(wanted) && (show === 'all' || show === planOf(member)),
     );
-  }, [members, keys, search, show]);
+  }, [members, keys, search, show, today]);
   const only = editing?.length === 1 ? editing[0] : undefined;
 
   return (
@@ -70,8 +73,7 @@ export function MembersTable({ members, plans }: { members: PlanMember[]; plans:
       {editing && (
         <MembershipDialog
           title={`Plan for ${only?.display_name ?? count(editing.length, 'member')}`}
-          memberIds={editing.map(({ id }) => id)}
-          current={only?.membership}
+          members={editing}
           onClose={() => setEditing(null)}
         />
       )}

@@ -1,5 +1,5 @@
 import type { Membership } from '@food-basket/api/staff';
-import { NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
+import { Checkbox, NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { useCoop } from '../../data/coop.tsx';
 import { useList } from '../../data/use-read.ts';
 import { count } from '../../data/words.ts';
@@ -9,15 +9,18 @@ import { useEndpointForm } from '../../ui/form/use-endpoint-form.ts';
 
 const NO_PLAN = 'none';
 
+type Values = Record<'plan_id' | 'start_date' | 'end_date', string> & { takesAll: boolean };
+
 interface Props {
   title: string;
-  memberIds: string[];
-  /** The plan that one member has now. */
-  current?: Membership | null | undefined;
+  /** Each with the plan that was last set for them. */
+  members: { id: string; membership: Membership | null | undefined }[];
   onClose: () => void;
 }
 
-export function MembershipDialog({ title, memberIds, current, onClose }: Props) {
+export function MembershipDialog({ title, members, onClose }: Props) {
+  const isMany = members.length > 1;
+  const current = isMany ? undefined : members[0]?.membership;
   const { today } = useCoop();
   const plans = (useList('listPlans', {}).data ?? []).filter(
     (plan) => plan.active || plan.id === current?.plan_id,
@@ -26,10 +29,22 @@ export function MembershipDialog({ title, memberIds, current, onClose }: Props) 
     current && current.plan_id === planId
       ? { start_date: current.start_date, end_date: current.end_date ?? '' }
       : { start_date: today, end_date: '' };
+  // One change for many must not bring back those who have left, or start anyone early.
+  const withOwnDates = (start: string) =>
+    members.filter(
+      ({ membership }) =>
+        isMany &&
+        membership &&
+        (membership.end_date || membership.start_date > (start > today ? start : today)),
+    );
+  function chosen({ plan_id, start_date, takesAll }: Values) {
+    const spared = new Set(takesAll || plan_id === NO_PLAN ? [] : withOwnDates(start_date));
+    return members.filter((member) => !spared.has(member)).map(({ id }) => id);
+  }
   const form = useEndpointForm('setMemberships', {
-    initial: { plan_id: current?.plan_id ?? '', ...datesFor(current?.plan_id) },
-    toBody: ({ plan_id, start_date, end_date }) => ({
-      member_ids: memberIds,
+    initial: { plan_id: current?.plan_id ?? '', ...datesFor(current?.plan_id), takesAll: false },
+    toBody: ({ plan_id, start_date, end_date, takesAll }) => ({
+      member_ids: chosen({ plan_id, start_date, end_date, takesAll }),
       ...(plan_id === NO_PLAN
         ? { plan_id: null }
         : { plan_id, start_date, end_date: end_date || null }),
@@ -38,9 +53,17 @@ export function MembershipDialog({ title, memberIds, current, onClose }: Props) 
     onSaved: onClose,
   });
   const isLeaving = form.values.plan_id === NO_PLAN;
+  const people = chosen(form.values).length;
+  const others = isLeaving ? 0 : withOwnDates(form.values.start_date).length;
 
   return (
-    <FormDialog form={form} title={title} action="Set plan" onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={title}
+      action="Set plan"
+      disabled={people === 0}
+      onClose={onClose}
+    >
       <NativeSelect
         label="Plan"
         data-autofocus
@@ -50,9 +73,12 @@ export function MembershipDialog({ title, memberIds, current, onClose }: Props) 
           { value: NO_PLAN, label: 'No plan' },
         ]}
         {...form.getInputProps('plan_id')}
-        onChange={({ currentTarget: { value } }) =>
-          form.setValues({ plan_id: value, ...datesFor(value) })
-        }
+        onChange={({ currentTarget: { value } }) => {
+          const { plan_id, start_date, end_date } = form.values;
+          const offered = datesFor(plan_id);
+          const isUntouched = start_date === offered.start_date && end_date === offered.end_date;
+          form.setValues({ plan_id: value, ...(isUntouched && datesFor(value)) });
+        }}
       />
       {!isLeaving && (
         <SimpleGrid cols={2}>
@@ -65,7 +91,13 @@ export function MembershipDialog({ title, memberIds, current, onClose }: Props) 
           ? 'Every basket before its cutoff is removed, and its extras go back to stock.'
           : 'An earlier plan runs until this one starts. Baskets past their cutoff stay as they are.'}
       </Text>
-      {memberIds.length > 1 && <PeopleTouched people={memberIds.length} />}
+      {others > 0 && (
+        <Checkbox
+          label={`Give these dates also to the ${others} who left, will leave or start later`}
+          {...form.getInputProps('takesAll', { type: 'checkbox' })}
+        />
+      )}
+      {isMany && <PeopleTouched people={people} />}
     </FormDialog>
   );
 }

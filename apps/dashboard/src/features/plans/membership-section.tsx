@@ -42,8 +42,7 @@ export function MembershipSection({ memberId }: { memberId: string }) {
       {isEditing && (
         <MembershipDialog
           title="Basket plan"
-          memberIds={[memberId]}
-          current={current}
+          members={[{ id: memberId, membership: current }]}
           onClose={close}
         />
       )}

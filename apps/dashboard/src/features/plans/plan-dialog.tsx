@@ -33,9 +33,10 @@ export function PlanDialog({ plan, onClose }: { plan?: Plan; onClose: () => void
     async confirm(values) {
       const { name: _name, active: _active, ...terms } = changesFrom(initial, values);
       if (!plan?.members || Object.keys(terms).length === 0) return true;
+      const isRedated = terms.weekday ?? terms.every_weeks;
       return confirm({
         title: `Change ${plan.name}?`,
-        body: 'Baskets before their cutoff change; the others stay as they are. Members get a notice about a new price, day or cutoff.',
+        body: `Baskets before their cutoff change; the others stay as they are. Members get a notice about a new price, day or cutoff.${isRedated ? ' With new dates, a month can gain or lose its free fifth basket.' : ''}`,
         people: plan.members,
         action: 'Change the plan',
       });

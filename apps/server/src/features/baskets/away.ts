@@ -82,7 +82,7 @@ export async function skipAwayBaskets(
       .select(['basket.id', 'basket.member_id', 'status'])
       .distinct()
       .where('basket.id', 'in', ids)
-      .where('edit_cutoff', '>', context.now)
+      .where('delivery_date', '>=', context.today)
       .whereRef('from_date', '<=', 'delivery_date')
       .whereRef('to_date', '>=', 'delivery_date')
       .execute();

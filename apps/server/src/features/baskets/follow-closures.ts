@@ -14,7 +14,7 @@ export async function followClosures(
   context: Context,
   memberIds: readonly string[],
 ): Promise<void> {
-  const { tx, now, today } = context;
+  const { tx, today } = context;
   const isShut = await readClosedDays(context);
   for (const members of chunks(memberIds)) {
     const baskets = await tx
@@ -22,7 +22,6 @@ export async function followClosures(
       .select(['id', 'member_id', 'delivery_date', 'pickup_point_id', 'cancel_cause'])
       .where('member_id', 'in', members)
       .where('delivery_date', '>=', today)
-      .where('edit_cutoff', '>', now)
       .where((eb) => {
         const closureThatDay = eb
           .selectFrom('closure')

@@ -1,4 +1,4 @@
-import type { Closure, NewClosure } from '@food-basket/api/staff';
+import type { Closure, ClosureHit, NewClosure } from '@food-basket/api/staff';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { newId } from '../../db/ids.ts';
@@ -8,19 +8,19 @@ import { closureParams, followClosures, tellClosure } from '../baskets/follow-cl
 import { settleEveryone } from '../baskets/settle.ts';
 import { notify } from '../notices/send-notices.ts';
 import { voidOrders } from '../orders/void-orders.ts';
-import { findHits } from './hits.ts';
+import { findHits, standingHits } from './hits.ts';
 
 /** Each closure with the baskets that it cancelled and that could still come back. */
-function withWaitingBaskets({ tx, now }: Context) {
-  // Given the bare column, SQLite would index every basket by it rather than go by the dates.
-  const cause = sql<string>`coalesce(cancel_cause, '')`;
+function withWaitingBaskets({ tx, today }: Context) {
+  // Given the bare columns, SQLite would search every basket by them rather than by the closure's dates.
+  const unindexed = (column: string) => sql<string>`coalesce(${sql.ref(column)}, '')`;
   return tx
     .selectFrom('closure')
     .innerJoin('basket', (join) =>
       join.onRef('delivery_date', '>=', 'from_date').onRef('delivery_date', '<=', 'to_date'),
     )
-    .where(cause, '=', 'closure')
-    .where('edit_cutoff', '>', now)
+    .where(unindexed('cancel_cause'), '=', 'closure')
+    .where(unindexed('delivery_date'), '>=', today)
     .where((eb) =>
       eb('closure.pickup_point_id', 'is', null).or(
         'closure.pickup_point_id',
@@ -71,17 +71,12 @@ export async function createClosure(context: Context, input: NewClosure): Promis
     context,
     orders.map((order) => order.id),
   );
-  await notify(
+  await tellClients(context, 'orders_closed', orders, reason);
+  await tellClients(
     context,
-    [...Map.groupBy(orders, (order) => order.person_id)].map(([recipient_id, own]) => ({
-      recipient_id,
-      audience: 'trade',
-      kind: 'orders_closed',
-      params: closureParams(
-        own.map((order) => order.date),
-        reason,
-      ),
-    })),
+    'standing_closed',
+    hits.filter((hit) => hit.kind === 'standing'),
+    reason,
   );
   return found(
     (await listClosures(context)).find((closure) => closure.id === id),
@@ -96,14 +91,31 @@ export async function deleteClosure(context: Context, id: string): Promise<{ id:
     .distinct()
     .where('closure.id', '=', id)
     .execute();
-  const deleted = await context.tx
-    .deleteFrom('closure')
-    .where('id', '=', id)
-    .returning('id')
-    .executeTakeFirst();
+  const deleted = found(
+    await context.tx.deleteFrom('closure').where('id', '=', id).returningAll().executeTakeFirst(),
+    'closure',
+  );
   await followClosures(
     context,
     waiting.map((row) => row.member_id),
   );
-  return found(deleted, 'closure');
+  await tellClients(context, 'standing_reopened', await standingHits(context, deleted));
+  return { id };
+}
+
+function tellClients(
+  context: Context,
+  kind: 'orders_closed' | 'standing_closed' | 'standing_reopened',
+  hits: readonly ClosureHit[],
+  reason = '',
+) {
+  return notify(
+    context,
+    [...Map.groupBy(hits, (hit) => hit.person_id)].map(([recipient_id, own]) => ({
+      recipient_id,
+      audience: 'trade',
+      kind,
+      params: closureParams(own.map((hit) => hit.date).sort(), reason),
+    })),
+  );
 }

@@ -3,6 +3,7 @@ import { basketTotals } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { wrongField } from '../../refusals.ts';
 import { listPickupPoints } from '../calendar/pickup-points.ts';
+import { comingTurns } from '../standing-orders/coming-turns.ts';
 
 /** The baskets and orders that a closure would cancel, by date. An order that was collected stays. */
 export async function findHits(
@@ -50,6 +51,7 @@ export async function findHits(
     .execute();
 
   return [
+    ...(await standingHits(context, { from_date, to_date, pickup_point_id })),
     ...orders.map((order): ClosureHit => ({ ...order, kind: 'order' })),
     ...baskets.map(
       (basket): ClosureHit => ({
@@ -63,4 +65,20 @@ export async function findHits(
       }),
     ),
   ].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+}
+
+/** What standing orders will place on these days, as long as they are open. */
+export async function standingHits(context: Context, days: NewClosure): Promise<ClosureHit[]> {
+  const turns = await comingTurns(context, days.from_date, days.to_date);
+  return turns
+    .filter(({ point }) => point.id === (days.pickup_point_id ?? point.id))
+    .map(({ id, client_id, client_name, date, point }) => ({
+      kind: 'standing',
+      id,
+      person_id: client_id,
+      person_name: client_name,
+      date,
+      pickup_point_name: point.name,
+      total_cents: null,
+    }));
 }

@@ -1,5 +1,5 @@
 import type { NewPlan, Plan, PlanChanges } from '@food-basket/api/staff';
-import { deliveryIn, planOn, searchKey, weekOf } from '@food-basket/rules';
+import { addDays, deliveryIn, planOn, searchKey, weekOf } from '@food-basket/rules';
 import type { Context } from '../../context.ts';
 import { newId } from '../../db/ids.ts';
 import { found, wrongField } from '../../refusals.ts';
@@ -94,6 +94,9 @@ export async function updatePlan(
       params: { plan: plan.name, before: before.price_cents, after: plan.price_cents },
     });
   if (rhythm(plan) !== rhythm(before))
-    await tell({ kind: 'plan_rescheduled', params: { plan: plan.name } });
+    await tell({
+      kind: 'plan_rescheduled',
+      params: { plan: plan.name, date: addDays(weekOf(today), plan.weekday - 1) },
+    });
   return { answer: { ...plan, members: members.length }, memberIds: members };
 }

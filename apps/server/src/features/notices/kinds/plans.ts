@@ -148,22 +148,22 @@ export const planNotices = {
       body: '{{plan}} kostet jetzt {{after, money}} statt {{before, money}}. Körbe, die schon gepackt werden, behalten ihren Preis.',
     },
   }),
-  plan_rescheduled: noticeKind<{ plan: string }>({
+  plan_rescheduled: noticeKind<{ plan: string; date: string }>({
     en: {
       title: 'Your basket dates have changed',
-      body: '{{plan}} has new delivery days or a new deadline for changes. See Baskets for the dates.',
+      body: '{{plan}} has new delivery dates or a new deadline for changes. Its day is {{date, weekday}}. See Baskets for the dates, and for which basket is now free.',
     },
     es: {
       title: 'Las fechas de tu cesta han cambiado',
-      body: '{{plan}} tiene nuevos días de entrega o un nuevo plazo para cambios. Consulta las fechas en Cestas.',
+      body: '{{plan}} tiene nuevas fechas de entrega o un nuevo plazo para cambios. Su día es el {{date, weekday}}. Consulta en Cestas las fechas y qué cesta es gratis ahora.',
     },
     fr: {
       title: 'Les dates de votre panier changent',
-      body: '{{plan}} a de nouveaux jours de livraison ou un nouveau délai de modification. Les dates sont dans Paniers.',
+      body: '{{plan}} a de nouvelles dates de livraison ou un nouveau délai de modification. Son jour est le {{date, weekday}}. Paniers indique les dates, et quel panier est désormais offert.',
     },
     de: {
       title: 'Deine Korbtermine haben sich geändert',
-      body: '{{plan}} hat neue Liefertage oder eine neue Änderungsfrist. Die Termine findest du unter Körbe.',
+      body: '{{plan}} hat neue Liefertermine oder eine neue Änderungsfrist. Liefertag ist {{date, weekday}}. Unter Körbe siehst du die Termine und welcher Korb jetzt gratis ist.',
     },
   }),
 };

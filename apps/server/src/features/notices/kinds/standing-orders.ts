@@ -89,6 +89,42 @@ export const standingOrderNotices = {
       body: 'Für {{date, day}} war schon Bestellschluss. Wende dich an die Kooperative, wenn du sie noch brauchst.',
     },
   }),
+  standing_closed: noticeKind<{ dates: string[]; reason: string }>({
+    en: {
+      title: 'No standing order while we are closed',
+      body: 'The pickup point is closed on {{dates, days}}, so your standing order will not be placed for then.{{reason}}',
+    },
+    es: {
+      title: 'Sin pedido fijo durante el cierre',
+      body: 'El punto de recogida cierra el {{dates, days}}, así que tu pedido fijo no se realizará para entonces.{{reason}}',
+    },
+    fr: {
+      title: 'Pas de commande récurrente pendant la fermeture',
+      body: 'Le point de retrait est fermé le {{dates, days}} : votre commande récurrente ne sera pas passée pour cette période.{{reason}}',
+    },
+    de: {
+      title: 'Keine Dauerbestellung während der Schließung',
+      body: 'Die Abholstelle ist am {{dates, days}} geschlossen. Deine Dauerbestellung wird dafür nicht aufgegeben.{{reason}}',
+    },
+  }),
+  standing_reopened: noticeKind<{ dates: string[] }>({
+    en: {
+      title: 'Your standing order is back',
+      body: 'The pickup point is open on {{dates, days}} after all, so your standing order will be placed as usual.',
+    },
+    es: {
+      title: 'Tu pedido fijo vuelve',
+      body: 'Al final, el punto de recogida abre el {{dates, days}}, así que tu pedido fijo se realizará como siempre.',
+    },
+    fr: {
+      title: 'Votre commande récurrente est rétablie',
+      body: 'Le point de retrait est finalement ouvert le {{dates, days}} : votre commande récurrente sera passée comme d’habitude.',
+    },
+    de: {
+      title: 'Deine Dauerbestellung läuft wieder',
+      body: 'Die Abholstelle ist am {{dates, days}} doch geöffnet. Deine Dauerbestellung wird wie gewohnt aufgegeben.',
+    },
+  }),
   standing_no_pickup: noticeKind<{ date: string }>({
     en: {
       title: notPlaced.en,
