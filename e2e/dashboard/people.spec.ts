@@ -112,8 +112,13 @@ test('staff place an order for a chef, and see who has read a notice', async ({ 
     await coop.addMember(),
     await coop.addMember(),
   ];
-  await coop.addProduct('Leeks');
+  const lines = [{ product_id: (await coop.addProduct('Leeks')).id, qty: 9 }];
+  await chef.call('createStandingOrder', { body: { weekdays: [4], lines } });
   await signInToDashboard(page, coop.staff, `/admin/people/${chef.id}`);
+  await expect(page.getByRole('region', { name: 'Standing orders' })).toContainText(
+    'Every Thu9 × Leeks (kg)Next for Thu 1 Oct',
+  );
+  await screenshot(page, 'client');
 
   await press(page, 'Place an order');
   await pickProduct(page, 'leek');

@@ -19,7 +19,7 @@ import { STATUSES, statusOf } from './status.tsx';
 
 const COLUMNS: Column<PlacedOrder>[] = [
   { header: 'Client', value: (order) => order.client_name },
-  ...ORDER_COLUMNS,
+  ...ORDER_COLUMNS.map((column) => ({ ...column, isDetail: column.kind === 'money' })),
   { header: 'Actions', cell: (order) => <NextStepButton order={order} />, width: 180 },
 ];
 

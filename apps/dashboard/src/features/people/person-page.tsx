@@ -8,6 +8,7 @@ import { Page } from '../../ui/page.tsx';
 import { Loaded } from '../../ui/states.tsx';
 import { BasketsTable } from '../acting-for/baskets-table.tsx';
 import { OrdersTable } from '../acting-for/orders-table.tsx';
+import { StandingOrdersSection } from '../acting-for/standing-orders-section.tsx';
 import { History } from '../audit/history.tsx';
 import { BalanceSection } from '../billing/balance-section.tsx';
 import { NoticeDialog } from '../notices/notice-dialog.tsx';
@@ -67,6 +68,7 @@ function PersonView({ person }: { person: Person }) {
             <Stack gap="lg">
               <DetailsSection person={person} />
               {role === 'member' && <MembershipSection memberId={id} />}
+              {role === 'trade' && <StandingOrdersSection clientId={id} />}
               <AccessSection person={person} />
             </Stack>
           </Grid.Col>
