@@ -1,6 +1,6 @@
 import { bytes, check, pathOf } from '@food-basket/api';
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { afterEach, expect, test } from 'vitest';
 import { bookFaults, contents } from '../kit/contents.ts';
 import { BROKEN_BODIES, BROKEN_PARAMS, damaged, placesIn, withChange } from './kit/bad-values.ts';
 import { exampleOf, sample } from './kit/examples.ts';
@@ -13,6 +13,12 @@ const numRuns = Number(process.env.RUNS ?? 6);
 const coop = sharedCoop();
 // A wrong password is meant to leave a trace.
 const stored = () => contents(coop.services.db.reader, ['sign_in_failure']);
+
+// An odd closure may shut every pickup point, which would refuse the examples of later routes.
+afterEach(async () => {
+  for (const { id } of (await coop.staff.call('listClosures')).items)
+    await coop.staff.call('deleteClosure', { params: { id } });
+});
 
 async function someOf(values) {
   const length = Math.min(numRuns, values.length);
