@@ -25,9 +25,10 @@ export function createReadCache(db: Database): () => Promise<Remember> {
     maxSize: MAX_BYTES,
   });
 
+  let openings = 0;
   function open(): Remember {
-    const version = db.version?.();
-    if (version === undefined) return rememberNothing;
+    // Where the database cannot tell, only the requests that arrived together share an answer.
+    const version = db.version?.() ?? openings++;
     return async <T>(
       key: string,
       load: () => Promise<T>,
