@@ -1,6 +1,7 @@
 import { CompiledQuery, type Insertable } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { isPostgres, type Sql } from './database.ts';
+import { nameStatement } from './statement-names.ts';
 import type { Tables } from './tables/index.ts';
 
 /** Keeps a statement well inside both databases' limits on parameters. */
@@ -56,6 +57,7 @@ export async function insertAll<T extends keyof Tables>(
     const insert = inserts.memo(`${table} ${columns} ${chunk.length} ${orUpdateBy} ${isNumbered}`, {
       context: { table, columns, rows: chunk.length, orUpdateBy, isNumbered },
     });
+    if (isNumbered) nameStatement(insert);
     await tx.executeQuery(CompiledQuery.raw(insert, values));
   }
 }

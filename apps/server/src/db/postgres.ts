@@ -1,6 +1,7 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient, sql } from 'kysely';
 import pg from 'pg';
 import type { Database, Sql } from './database.ts';
+import { nameOfStatement } from './statement-names.ts';
 import type { Tables } from './tables/index.ts';
 
 const DEADLOCK = '40P01';
@@ -59,5 +60,19 @@ function connect(connectionString: string, application_name: string): Sql {
   // A dropped connection fails its own query and is replaced; unheard, its event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: withStatementNames(pool) }) });
+}
+
+/** Kysely passes only a statement's text, and pg prepares only one that has a name. */
+function withStatementNames(pool: pg.Pool): PostgresPool {
+  return {
+    options: pool.options,
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): unknown =>
+        client.query({ text, values, name: nameOfStatement(text) });
+      return { query: query as PostgresPoolClient['query'], release: client.release };
+    },
+  };
 }

@@ -1,6 +1,7 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { isPostgres, type Sql } from './database.ts';
+import { nameStatement } from './statement-names.ts';
 
 type Value = string | number | boolean | null;
 type Params = Record<string, Value | readonly Value[]>;
@@ -38,6 +39,7 @@ export function prepared<P extends Params, Row>(build: (tx: Sql, params: P) => C
     if (!query) {
       query = build(tx, slotsFor(params)).compile();
       compiled.set(shape, query);
+      if (isPostgres(tx)) nameStatement(query.sql);
     }
     const parameters = query.parameters.map((value) =>
       value instanceof Slot ? value.read(params) : value,
