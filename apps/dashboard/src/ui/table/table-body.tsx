@@ -14,7 +14,7 @@ interface Props<Row> {
 export function TableBody<Row>({ rows, columns, rowKey, onOpen, view }: Props<Row>) {
   const { start, end, above, below, measure } = view;
   const inView = rows.slice(start, end);
-  const ready = useFewAtATime(inView.map(rowKey), measure !== undefined);
+  const ready = useFewAtATime(inView.map(rowKey), measure === undefined);
   return (
     <tbody>
       {above > 0 && <tr style={{ height: above }} />}
