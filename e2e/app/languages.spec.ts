@@ -25,7 +25,7 @@ test('a member goes from invitation to basket in Spanish, then chooses German fo
   await page.goto(linkIn(mailbox.received[0]));
   await page.getByLabel('Nueva contraseña').fill('puerros de invierno');
   await press('Guardar contraseña');
-  await expect(page.getByText(/jueves, 1 de octubre/i).first()).toBeVisible();
+  await expect(page.getByText(/^Jueves, 1 de octubre/).first()).toBeVisible();
   await expect(page.getByText('20,00 €').first()).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
   await screenshot(page, 'baskets-es');

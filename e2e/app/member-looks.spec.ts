@@ -32,6 +32,7 @@ async function tour(page, look) {
   await press(/Add extras/);
   await page
     .getByTestId(/^item-/)
+    .filter({ hasNotText: 'No more to add' })
     .getByRole('button', { name: /^Add / })
     .first()
     .click();
@@ -67,6 +68,19 @@ async function tour(page, look) {
   await expect(page.getByTestId('notice').first()).toBeVisible();
   await look('notices');
   await openTab('Profile');
+  await press(/^Balance/);
+  await see('Statements');
+  await look('balance');
+  await press(/ 2026 No\./);
+  await see('Print or save as PDF');
+  await look('statement');
+  await press('Back');
+  await press('Back');
+  await press(/^My account/);
+  await see('Download my data');
+  await look('account');
+  await press('Back');
+  await look('profile');
   await press(/^Every basket/);
   await see(/^These are added/);
   await look('every-basket');

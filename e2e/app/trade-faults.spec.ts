@@ -57,7 +57,10 @@ test('a stopped server, a timeout, an expired session and a lost answer never co
 
   await test.step('the answer is lost', async () => {
     await page.route('**/orders/place', (route) => route.fetch().then(() => route.abort()));
-    await press('Accept', 'Place order');
+    await press('Accept');
+    // The kept pickup dates are from before the clock was moved.
+    await see('Pickup Tue 11 Jan');
+    await press('Place order');
     await expect(page.getByTestId('order-placed')).toHaveCount(1);
     await expect(text('Place order: not confirmed')).toBeHidden();
     expect(await coop.stockOf(leeks)).toBe(7);

@@ -15,6 +15,10 @@ function calendar(locale: string, options: Intl.DateTimeFormatOptions) {
   };
 }
 
+/** Spanish and French write days and months in lower case, except where they begin a line. */
+const asTitle = (format: (text: string) => string) => (text: string) =>
+  format(text).replace(/^./, (first) => first.toUpperCase());
+
 export function createFormats(locale: string, currency: string) {
   const money = new Intl.NumberFormat(locale, { style: 'currency', currency });
   const weekday = calendar(locale, { weekday: 'long' });
@@ -23,6 +27,7 @@ export function createFormats(locale: string, currency: string) {
   const dateOfWeekday = (number: number) => `2024-01-0${number}`;
   const shortDay = { weekday: 'short', day: 'numeric', month: 'short' } as const;
   const clock = { hour: 'numeric', minute: '2-digit' } as const;
+  const day = calendar(locale, { weekday: 'long', day: 'numeric', month: 'long' });
   return {
     money: (cents: number) => money.format(cents / 100),
     /** €2.40 / kg */
@@ -31,13 +36,14 @@ export function createFormats(locale: string, currency: string) {
     percent: (rate: number) =>
       (rate / 10_000).toLocaleString(locale, { style: 'percent', maximumFractionDigits: 2 }),
     /** Thursday 1 October */
-    day: calendar(locale, { weekday: 'long', day: 'numeric', month: 'long' }),
+    day,
+    dayTitle: asTitle(day),
     /** Thu 1 Oct */
     shortDay: calendar(locale, shortDay),
     /** 1 October 2026 */
     date: calendar(locale, { day: 'numeric', month: 'long', year: 'numeric' }),
     /** October 2026, from a date or `2026-10` */
-    month: calendar(locale, { month: 'long', year: 'numeric' }),
+    month: asTitle(calendar(locale, { month: 'long', year: 'numeric' })),
     /** Tue 6 Oct, 20:00 */
     dayAndTime: calendar(locale, { ...shortDay, ...clock }),
     time: calendar(locale, clock),

@@ -28,7 +28,7 @@ const PICTURES_SHOWN = 5;
 
 export function BasketCard({ basket, upcoming }: { basket: Basket; upcoming: Basket[] }) {
   const t = useTexts();
-  const { day, money } = useFormats();
+  const { dayTitle, money } = useFormats();
   const deadline = useDeadline(basket);
   const stacked = useStacked();
   const isUnsaved = Object.keys(useEdits(basket.id)).length > 0;
@@ -72,7 +72,7 @@ export function BasketCard({ basket, upcoming }: { basket: Basket; upcoming: Bas
           variant={status === 'editable' ? 'title' : 'body'}
           color={ink}
         >
-          {day(basket.delivery_date)}
+          {dayTitle(basket.delivery_date)}
         </Text>
         {status !== 'cancelled' && (
           <Text variant="detail" color={ink}>

@@ -9,13 +9,13 @@ import { useBasket } from './use-basket';
 
 export function BasketScreen() {
   const t = useTexts();
-  const { day } = useFormats();
+  const { dayTitle } = useFormats();
   const open = useBasket(useLocalSearchParams<{ id: string }>().id);
   const basket = open.read.data;
   return (
     <Screen
       back
-      title={basket ? day(basket.delivery_date) : t('basket')}
+      title={basket ? dayTitle(basket.delivery_date) : t('basket')}
       read={open.read}
       footer={
         basket &&

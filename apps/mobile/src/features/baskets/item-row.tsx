@@ -32,7 +32,10 @@ export const ItemRow = memo(function ItemRow({ item, edit, repeatQty = 0, onEdit
   const stacked = useStacked();
   const { added_qty: added, repeat } = edit ?? { added_qty: item.added_qty };
   const included = item.default_qty;
-  const isSoldOut = onEdit && item.stock === 0;
+  const isHeld = included + added > 0;
+  // Units that the basket holds still come, so only a row without any looks sold out.
+  const hasNoStock = onEdit && item.stock === 0;
+  const isSoldOut = hasNoStock && !isHeld;
   const price = onEdit || added > 0 ? money(item.unit_price_cents) : '';
   const units = [
     included && t('included', { count: included }),
@@ -65,7 +68,7 @@ export const ItemRow = memo(function ItemRow({ item, edit, repeatQty = 0, onEdit
               </View>
             )}
             <Column grow>
-              <Text bold color={isSoldOut && included + added === 0 ? 'muted' : 'ink'}>
+              <Text bold color={isSoldOut ? 'muted' : 'ink'}>
                 {item.name}
               </Text>
               <Text variant="detail" color="muted">
@@ -86,14 +89,14 @@ export const ItemRow = memo(function ItemRow({ item, edit, repeatQty = 0, onEdit
         )}
       </Row>
       <UnitBlocks included={included} added={added} />
-      {(included + added > 0 || isSoldOut || edit) && (
+      {(isHeld || isSoldOut || edit) && (
         <Row wrap spread>
           <Text variant="caption" color="muted">
             {units.filter(Boolean).join(' + ')}
           </Text>
-          {isSoldOut && (
-            <Text bold variant="caption" color="tomato">
-              {t('soldOut')}
+          {hasNoStock && (
+            <Text bold variant="caption" color={isHeld ? 'muted' : 'tomato'}>
+              {t(isHeld ? 'noMore' : 'soldOut')}
             </Text>
           )}
           {edit && isChange(item, edit) && (

@@ -12,7 +12,7 @@ import { useTexts } from './texts';
 export function OrderCard({ order }: { order: Order }) {
   const t = useTexts();
   const lineCount = usePosTexts()('lines', { count: order.line_count });
-  const { money, day, dayAndTime } = useFormats();
+  const { money, dayTitle, dayAndTime } = useFormats();
   const saved = order.status === 'saved';
   return (
     <Card
@@ -22,7 +22,7 @@ export function OrderCard({ order }: { order: Order }) {
       onPress={() => router.navigate(saved ? '/edit-order' : `/order/${order.id}`)}
     >
       <Row stack spread>
-        <Text bold>{order.pickup_date ? day(order.pickup_date) : t('notPlacedYet')}</Text>
+        <Text bold>{order.pickup_date ? dayTitle(order.pickup_date) : t('notPlacedYet')}</Text>
         <Text
           variant="heading"
           color={order.voided_at ? 'muted' : 'ink'}

@@ -1,24 +1,33 @@
 import { ORDER_PROGRESS, type OrderProgress } from '@food-basket/api';
 import { View } from 'react-native';
-import { Row } from '@/ui/layout';
-import { radius, useColors } from '@/ui/theme';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { radius, useColors, useStacked } from '@/ui/theme';
+import { useTexts } from './texts';
 
-/** How far the packers have got. The badge above it says the same in words. */
+/** How far the packers have got, and what is to come. The badge above it is what is read aloud. */
 export function ProgressSteps({ progress }: { progress: OrderProgress }) {
+  const t = useTexts();
   const { leaf, line } = useColors();
+  const stacked = useStacked();
   const reached = ORDER_PROGRESS.indexOf(progress);
   return (
-    <Row aria-hidden gap="xs">
+    <Row aria-hidden gap="xs" style={{ alignItems: 'flex-start' }}>
       {ORDER_PROGRESS.map((step, index) => (
-        <View
-          key={step}
-          style={{
-            flex: 1,
-            height: 6,
-            borderRadius: radius.pill,
-            backgroundColor: index <= reached ? leaf : line,
-          }}
-        />
+        <Column key={step} gap="xs" style={{ flex: 1 }}>
+          <View
+            style={{
+              height: 6,
+              borderRadius: radius.pill,
+              backgroundColor: index <= reached ? leaf : line,
+            }}
+          />
+          {!stacked && (
+            <Text variant="tab" color={index <= reached ? 'leaf' : 'muted'}>
+              {t(step)}
+            </Text>
+          )}
+        </Column>
       ))}
     </Row>
   );

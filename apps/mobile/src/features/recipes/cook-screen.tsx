@@ -11,7 +11,7 @@ import { useTexts } from './texts';
 
 export function CookScreen() {
   const t = useTexts();
-  const { day } = useFormats();
+  const { dayTitle } = useFormats();
   const { id } = useLocalSearchParams<{ id: string }>();
   const basket = useRead('getBasket', { params: { id } });
   const recipes = useRecipeSource();
@@ -20,7 +20,7 @@ export function CookScreen() {
     <Screen
       back
       title={t('cook')}
-      subtitle={basket.data && day(basket.data.delivery_date)}
+      subtitle={basket.data && dayTitle(basket.data.delivery_date)}
       read={basket}
     >
       <Loaded read={basket}>
