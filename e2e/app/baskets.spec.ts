@@ -128,11 +128,36 @@ test('a refused save reverts only what sold out, a new price is asked about, and
   await expect(itemRow(page, 'Eggs')).not.toContainText('Out of stock');
   await button(page, 'Add Eggs').click();
   await coop.changeProduct(eggs, { active: false });
+  await coop.setStock(apples, 0);
   await button(page, 'Refresh').click();
   await expect(itemRow(page, 'Eggs')).toHaveCount(0);
+  await expect(itemRow(page, 'Apples')).toContainText('2 included + 2 extraNo more to add');
   await button(page, 'Back').click();
   await expect(basketCard(page, '10-01')).toContainText('+ €4.00 extras');
   await expect(basketCard(page, '10-01')).not.toContainText('Unsaved');
+});
+
+test('a long list of add-ons draws only the rows near the view, and scrolls to its last', async ({
+  page,
+  coop,
+}) => {
+  await Promise.all(
+    Array.from({ length: 100 }, (_, index) => coop.addProduct(`Jam ${100 + index}`)),
+  );
+  await memberWithOctober(page, coop);
+  await openBasket(page, '10-01');
+  const search = page.getByRole('searchbox');
+  await search.pressSequentially('jam 15');
+  await expect(page.getByTestId(/^item-Jam/).first()).toContainText('Jam 150');
+  await expect(search).toHaveValue('jam 15');
+  await search.clear();
+
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(itemRow(page, 'Jam 199')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+  expect(await page.getByTestId(/^item-/).count()).toBeLessThan(40);
 });
 
 test('with the server gone, baskets still show after a restart, and cannot be saved or cancelled', async ({

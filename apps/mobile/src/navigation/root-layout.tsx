@@ -11,6 +11,7 @@ import { useRead } from '@/data/use-read';
 import { useSendingKeys } from '@/data/writes';
 import { followReleases } from '@/device/releases';
 import { speak } from '@/i18n';
+import { Appearance } from '@/ui/appearance';
 import { ConfirmHost, dropQuestion } from '@/ui/confirm';
 import { Failed } from '@/ui/states';
 import { t } from '@/ui/texts';
@@ -30,6 +31,14 @@ onAuthStateChange(() => {
 followReleases(() => useSendingKeys.getState().length > 0);
 
 export function RootLayout() {
+  return (
+    <Appearance>
+      <Routes />
+    </Appearance>
+  );
+}
+
+function Routes() {
   const colors = useColors();
   const profile = useProfile();
   const home = profile ? `(${profile.role})` : '(signed-out)';
@@ -73,7 +82,15 @@ export function RootLayout() {
   );
 }
 
-export function Crashed({ retry }: ErrorBoundaryProps) {
+export function Crashed(props: ErrorBoundaryProps) {
+  return (
+    <Appearance>
+      <Apology {...props} />
+    </Appearance>
+  );
+}
+
+function Apology({ retry }: ErrorBoundaryProps) {
   return (
     <View style={{ flex: 1, paddingTop: 64, backgroundColor: useColors().ground }}>
       <Failed message={t('crashed')} onRetry={retry} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Icon, type IconShape } from './icon';
 import { Text } from './text';
 import { pressedLook, space, touchTarget, useColors } from './theme';
@@ -22,19 +22,8 @@ export function Chip({ label, selected, onPress, icon, role = 'radio' }: Props) 
       aria-checked={selected}
       onPress={() => void onPress()}
       style={({ pressed }) => [
-        {
-          minHeight: touchTarget,
-          minWidth: touchTarget,
-          maxWidth: '100%',
-          paddingVertical: space.xs,
-          flexDirection: 'row',
-          alignItems: 'center',
-          justifyContent: 'center',
-          gap: space.xs + 2,
-          paddingHorizontal: space.lg,
-          borderRadius: touchTarget / 2,
-          backgroundColor: selected ? colors.leaf : colors.sunken,
-        },
+        styles.chip,
+        { backgroundColor: selected ? colors.leaf : colors.sunken },
         pressed && pressedLook,
       ]}
     >
@@ -62,3 +51,18 @@ export function ChipRow({ label, children }: { label: string; children: ReactNod
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: touchTarget,
+    minWidth: touchTarget,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs + 2,
+    paddingHorizontal: space.lg,
+    borderRadius: touchTarget / 2,
+  },
+});

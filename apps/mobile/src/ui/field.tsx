@@ -1,6 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import {
+  type ComponentProps,
+  type ReactNode,
+  startTransition,
+  useOptimistic,
+  useState,
+} from 'react';
 import { TextInput } from 'react-native';
 import { IconButton } from './button';
 import { Icon } from './icon';
@@ -74,19 +80,28 @@ export function Field({ hint, ...input }: InputProps & { hint?: string }) {
 
 type SearchProps = { label: string; value: string; onChangeText: (text: string) => void };
 
-export function SearchField(props: SearchProps) {
+/** Shows each key at once. The results follow in the background, so typing never waits for them. */
+export function SearchField({ label, value, onChangeText }: SearchProps) {
   const t = useTexts();
-  const clear = <IconButton icon={X} label={t('clear')} onPress={() => props.onChangeText('')} />;
+  const [typed, showTyped] = useOptimistic(value);
+  const type = (text: string) =>
+    startTransition(() => {
+      showTyped(text);
+      onChangeText(text);
+    });
+  const clear = <IconButton icon={X} label={t('clear')} onPress={() => type('')} />;
   return (
     <Input
-      {...props}
+      label={label}
+      value={typed}
+      onChangeText={type}
       role="searchbox"
-      placeholder={useStacked() ? t('search') : props.label}
+      placeholder={useStacked() ? t('search') : label}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       before={<Icon icon={Search} color="muted" />}
-      after={props.value ? clear : null}
+      after={typed ? clear : null}
     />
   );
 }

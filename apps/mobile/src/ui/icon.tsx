@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { type ColorName, useColors } from './theme';
 
@@ -8,10 +9,10 @@ export type IconShape = LucideIcon;
 type Props = { icon: IconShape; color?: ColorName; size?: number };
 
 /** Decoration: the control or the words beside it carry the meaning. */
-export function Icon({ icon: Shape, color = 'ink', size = 20 }: Props) {
+export const Icon = memo(function Icon({ icon: Shape, color = 'ink', size = 20 }: Props) {
   return (
     <View aria-hidden>
       <Shape color={useColors()[color]} size={size} />
     </View>
   );
-}
+});

@@ -1,15 +1,10 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space, useStacked } from './theme';
 
 type Props = ViewProps & { gap?: keyof typeof space };
 
 export function Column({ gap, grow, style, ...rest }: Props & { grow?: boolean }) {
-  return (
-    <View
-      style={[{ gap: gap && space[gap], maxWidth: '100%' }, grow && growing, style]}
-      {...rest}
-    />
-  );
+  return <View style={[styles.box, gap && gaps[gap], grow && growing, style]} {...rest} />;
 }
 
 type RowProps = Props & {
@@ -26,10 +21,9 @@ export function Row({ gap = 'sm', stack, wrap, spread, grow, style, ...rest }: R
   return (
     <View
       style={[
-        { gap: space[gap], maxWidth: '100%' },
-        !stacked && { flexDirection: 'row', alignItems: 'center' },
-        !stacked && spread && { justifyContent: 'space-between' },
-        wrap && !stacked && { flexWrap: 'wrap' },
+        styles.box,
+        gaps[gap],
+        !stacked && [styles.row, spread && styles.spread, wrap && styles.wrap],
         grow && growing,
         style,
       ]}
@@ -38,4 +32,22 @@ export function Row({ gap = 'sm', stack, wrap, spread, grow, style, ...rest }: R
   );
 }
 
-export const growing = { flexGrow: 1, flexShrink: 1, minWidth: 0 } as const;
+// In a browser a style sheet becomes classes, which cost far less in a long list than inline styles.
+const styles = StyleSheet.create({
+  box: { maxWidth: '100%' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  growing: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+});
+
+const gaps = StyleSheet.create({
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
+  lg: { gap: space.lg },
+  xl: { gap: space.xl },
+  xxl: { gap: space.xxl },
+});
+
+export const { growing } = styles;

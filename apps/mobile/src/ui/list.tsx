@@ -1,6 +1,7 @@
-import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { FlatList, type FlatListProps, ScrollView, View } from 'react-native';
+import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { RefreshControl } from './refresh-control';
+import { Rows, type RowsHandle, type RowsProps } from './rows';
 import { space, useColors } from './theme';
 
 type Refreshable = { onRefresh?: () => Promise<unknown> };
@@ -19,33 +20,20 @@ function useRefreshControl({ onRefresh }: Refreshable) {
 }
 
 const padding = { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl };
-const Gap = () => <View style={{ height: space.md }} />;
 
-type ListProps<Item> = Omit<FlatListProps<Item>, 'onRefresh'> &
-  Refreshable & {
-    /** The list returns to its top when this changes, as it should for a new search. */
-    topWhen?: string;
-    ref?: Ref<FlatList<Item>>;
-  };
-
-/** A screen's rows. Only those in view exist, and pulling down refreshes. */
-export function List<Item>({ onRefresh, topWhen, ref, ...rest }: ListProps<Item>) {
-  const list = useRef<FlatList<Item>>(null);
-  useImperativeHandle(ref, () => list.current as FlatList<Item>);
+/** A screen's rows, however many. Pulling down refreshes. */
+export function List<Item>({ onRefresh, ref, ...rest }: RowsProps<Item> & Refreshable) {
+  const { topWhen } = rest;
+  const list = useRef<RowsHandle>(null);
+  useImperativeHandle(ref, () => list.current as RowsHandle);
   useEffect(() => {
     if (topWhen !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [topWhen]);
   return (
-    <FlatList
+    <Rows
       ref={list}
       contentContainerStyle={padding}
-      ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
-      // Small batches keep scrolling smooth on a slow phone. Rows are not recycled, because
-      // that shuffles the order in which a keyboard or a screen reader meets them in a browser.
-      windowSize={5}
-      maxToRenderPerBatch={3}
-      updateCellsBatchingPeriod={16}
       refreshControl={useRefreshControl({ onRefresh })}
       {...rest}
     />

@@ -1,5 +1,6 @@
 import { photoId, pictureUri } from '@food-basket/pictures';
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { currentSession } from '@/data/session';
 import { Drawing } from './drawing';
@@ -13,7 +14,7 @@ type Props = {
 };
 
 /** A picture on its rounded tile. The words beside it say the same, so it is not read aloud. */
-export function Picture({ picture, size = 52, ground = 'sunken' }: Props) {
+export const Picture = memo(function Picture({ picture, size = 52, ground = 'sunken' }: Props) {
   return (
     <View
       aria-hidden
@@ -39,4 +40,4 @@ export function Picture({ picture, size = 52, ground = 'sunken' }: Props) {
       )}
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { tick } from '@/device/haptics';
 import { IconButton } from './button';
 import { Text } from './text';
@@ -23,7 +23,7 @@ export function Stepper({ name, value, min = 0, max, onStep, disabled }: Props) 
     onStep(by);
   };
   return (
-    <View style={{ flexDirection: 'row', alignItems: 'center' }}>
+    <View style={styles.stepper}>
       <IconButton
         icon={Minus}
         kind="secondary"
@@ -37,7 +37,7 @@ export function Stepper({ name, value, min = 0, max, onStep, disabled }: Props) 
         testID={`quantity-${name}`}
         aria-live="polite"
         color={value ? 'ink' : 'muted'}
-        style={{ minWidth: 32, paddingHorizontal: 4, flexShrink: 0 }}
+        style={styles.quantity}
       >
         {value}
       </Text>
@@ -51,3 +51,8 @@ export function Stepper({ name, value, min = 0, max, onStep, disabled }: Props) 
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  quantity: { minWidth: 32, paddingHorizontal: 4, flexShrink: 0 },
+});

@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { memo } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { type ColorName, maxGrowth, typeScale, useColors } from './theme';
 
 type Variant = keyof typeof typeScale;
@@ -6,22 +7,30 @@ type Props = TextProps & { variant?: Variant; color?: ColorName; bold?: boolean;
 
 const growth: Partial<Record<Variant, number>> = maxGrowth;
 
-export function Text({ variant = 'body', color = 'ink', bold, center, style, ...rest }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'ink',
+  bold,
+  center,
+  style,
+  ...rest
+}: Props) {
   const colors = useColors();
   return (
     <NativeText
       maxFontSizeMultiplier={growth[variant]}
       style={[
         typeScale[variant],
-        { color: colors[color], fontVariant: ['tabular-nums'], flexShrink: 1, maxWidth: '100%' },
-        bold && { fontWeight: '600' },
-        center && { textAlign: 'center' },
+        styles.text,
+        bold && styles.bold,
+        center && styles.center,
+        { color: colors[color] },
         style,
       ]}
       {...rest}
     />
   );
-}
+});
 
 /** Names a group of rows or cards. */
 export function Heading({ children }: { children: string }) {
@@ -31,3 +40,9 @@ export function Heading({ children }: { children: string }) {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { fontVariant: ['tabular-nums'], flexShrink: 1, maxWidth: '100%' },
+  bold: { fontWeight: '600' },
+  center: { textAlign: 'center' },
+});

@@ -1,6 +1,7 @@
 import { type Colors, palette } from '@food-basket/pictures';
-import { useColorScheme, useWindowDimensions } from 'react-native';
-import { fontFactor, useTextScale } from '@/device/text-scale';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+import { fontFactor } from '@/device/text-scale';
 
 export type ColorName = keyof Colors;
 
@@ -25,18 +26,19 @@ const capped = (fontSize: number, lineHeight: number, growth: number) => {
   return size(fontSize * share, lineHeight * share);
 };
 
-export const typeScale = {
+export const typeScale = StyleSheet.create({
   title: { ...capped(30, 38, maxGrowth.title), fontFamily: 'Fraunces' },
   heading: { ...capped(22, 28, maxGrowth.heading), fontFamily: 'Fraunces' },
   body: size(17, 23),
   detail: size(15, 20),
   caption: size(13, 18),
   tab: capped(12, 16, maxGrowth.tab),
-};
+});
 
-export const useColors = (): Colors => palette[useColorScheme() === 'dark' ? 'dark' : 'light'];
+export const ColorsContext = createContext<Colors>(palette.light);
+export const StackedContext = createContext(false);
+
+export const useColors = () => use(ColorsContext);
 
 /** True when text is so large for the screen that what sits side by side must stack. */
-export function useStacked() {
-  return useWindowDimensions().width / useTextScale() < 270;
-}
+export const useStacked = () => use(StackedContext);

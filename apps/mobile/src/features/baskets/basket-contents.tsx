@@ -1,7 +1,6 @@
 import type { BasketDetail } from '@food-basket/api';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import type { FlatList } from 'react-native';
 import { useWindowDimensions, View } from 'react-native';
 import { describeError } from '@/data/errors';
 import { useRead } from '@/data/use-read';
@@ -12,11 +11,12 @@ import { Callout } from '@/ui/callout';
 import { Column, Row } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Picture } from '@/ui/picture';
+import type { RowsHandle } from '@/ui/rows';
 import { Sheet } from '@/ui/sheet';
 import { Loading } from '@/ui/states';
 import { Heading, Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { type AddOnRow, isItem } from './add-on-rows';
+import { isItem } from './add-on-rows';
 import type { BasketItem } from './basket-items';
 import { BasketSummary } from './basket-summary';
 import { dropEdits, type Edit, isChange, setEdit, useEdits } from './edits';
@@ -25,7 +25,7 @@ import { useTexts } from './texts';
 import { useAddOns } from './use-add-ons';
 import type { OpenBasket } from './use-basket';
 
-/** The default products, then the add-ons by category. Only the rows in view exist. */
+/** The default products, then the add-ons by category. */
 export function BasketContents({
   basket,
   read,
@@ -35,11 +35,13 @@ export function BasketContents({
 }: OpenBasket & { basket: BasketDetail }) {
   const t = useTexts();
   const { height } = useWindowDimensions();
-  const list = useRef<FlatList<AddOnRow>>(null);
+  const list = useRef<RowsHandle>(null);
   // A browser reports changes of size but not of position, so the add-ons' top is measured as a height.
   const addOnsTop = useRef(0);
-  const showAddOns = (animated: boolean) =>
-    list.current?.scrollToOffset({ offset: addOnsTop.current, animated });
+  const showAddOns = useCallback(
+    (animated = false) => list.current?.scrollToOffset({ offset: addOnsTop.current, animated }),
+    [],
+  );
   const [opened, setOpened] = useState<BasketItem>();
   const edits = useEdits(basket.id);
   const repeats = useRead('listRepeats').data?.items;
@@ -52,7 +54,7 @@ export function BasketContents({
   );
   const defaults = useMemo(() => shown.filter((item) => item.default_qty > 0), [shown]);
   // The results appear under the search field, where the keyboard would cover them.
-  const addOns = useAddOns(shown, categories, edits, () => showAddOns(false));
+  const addOns = useAddOns(shown, categories, edits, showAddOns);
 
   // An edit is void once its product has gone off sale, or another phone has saved the same.
   useEffect(() => {

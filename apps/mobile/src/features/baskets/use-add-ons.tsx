@@ -1,6 +1,6 @@
 import type { Category } from '@food-basket/api';
 import { searchKey } from '@food-basket/rules';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { Chip, ChipRow } from '@/ui/chips';
 import { SearchField } from '@/ui/field';
 import { groupByCategory, isItem } from './add-on-rows';
@@ -20,9 +20,14 @@ export function useAddOns(
 ) {
   const t = useTexts();
   const [query, setQuery] = useState('');
-  const [shown, setShown] = useState<Shown>('all');
+  const [picked, setPicked] = useState<Shown>('all');
   const otherName = t('other');
   const key = searchKey(query);
+  // The chips answer at once; the rows follow when there is time.
+  const shown = useDeferredValue(picked);
+  useEffect(() => {
+    if (key) onSearch();
+  }, [key, onSearch]);
 
   const addOns = useMemo(
     () =>
@@ -44,24 +49,17 @@ export function useAddOns(
   }, [addOns, items, categories, otherName, key, shown]);
 
   const extras = items.filter((item) => (edits[item.product_id] ?? item).added_qty > 0);
-  const chosen = key || shown === 'all' ? {} : shown;
+  const chosen = key || picked === 'all' ? {} : picked;
   const choose = (next: Shown) => () => {
     setQuery('');
-    setShown(next);
+    setPicked(next);
   };
 
   const controls = (
     <>
-      <SearchField
-        label={t('search')}
-        value={query}
-        onChangeText={(text) => {
-          setQuery(text);
-          onSearch();
-        }}
-      />
+      <SearchField label={t('search')} value={query} onChangeText={setQuery} />
       <ChipRow label={t('categories')}>
-        <Chip label={t('all')} selected={chosen !== shown} onPress={choose('all')} />
+        <Chip label={t('all')} selected={chosen !== picked} onPress={choose('all')} />
         {(extras.length > 0 || 'extras' in chosen) && (
           <Chip
             label={`${t('yourExtras')} · ${extras.length}`}

@@ -40,17 +40,17 @@ export function ProductList({ catalog, saved, onRefresh }: Props) {
     { id: ALL, name: t('all') },
     ...shelves,
   ];
-  const chip = !query.trim() && chips.some(({ id }) => id === picked) ? picked : ALL;
+  const sought = query.trim();
+  const chip = !sought && chips.some(({ id }) => id === picked) ? picked : ALL;
 
-  // The field and the chips answer at once; the rows follow when there is time.
-  const shownQuery = useDeferredValue(query.trim());
+  // The chips answer at once; the rows follow when there is time.
   const shownChip = useDeferredValue(chip);
   const rows = useMemo(() => {
-    if (shownQuery) return searchShelves(shelves, shownQuery);
+    if (sought) return searchShelves(shelves, sought);
     if (shownChip === USUALS) return usualRows(catalog, usuals ?? []);
     const shelf = shelves.find(({ id }) => id === shownChip);
     return shelf?.rows ?? allRows(shelves, { name: t('savedOrder'), lines: saved.lines });
-  }, [catalog, shelves, usuals, saved.lines, shownQuery, shownChip, t]);
+  }, [catalog, shelves, usuals, saved.lines, sought, shownChip, t]);
 
   const renderRow = useCallback(
     ({ item }: { item: ListRow }) =>
@@ -90,10 +90,10 @@ export function ProductList({ catalog, saved, onRefresh }: Props) {
       {!stacked && filters}
       <List
         data={rows}
-        topWhen={`${shownChip} ${shownQuery} ${saved.id}`}
+        topWhen={`${shownChip} ${sought} ${saved.id}`}
         keyExtractor={keyOf}
         renderItem={renderRow}
-        ItemSeparatorComponent={undefined}
+        dense
         onRefresh={onRefresh}
         ListHeaderComponent={
           <>
@@ -103,7 +103,7 @@ export function ProductList({ catalog, saved, onRefresh }: Props) {
           </>
         }
         ListEmptyComponent={
-          shownQuery ? (
+          sought ? (
             <Empty
               picture="magnifying-glass-tilted-left"
               title={t('noMatch')}

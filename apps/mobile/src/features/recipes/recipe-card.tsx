@@ -1,5 +1,6 @@
 import type { Recipe } from '@food-basket/recipes';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Picture } from '@/ui/picture';
@@ -9,7 +10,7 @@ import { useDuration } from './use-duration';
 
 type Props = { recipe: Recipe; basketId?: string; note?: string };
 
-export function RecipeCard({ recipe, basketId, note }: Props) {
+export const RecipeCard = memo(function RecipeCard({ recipe, basketId, note }: Props) {
   const duration = useDuration();
   return (
     <Card
@@ -34,4 +35,4 @@ export function RecipeCard({ recipe, basketId, note }: Props) {
       </Row>
     </Card>
   );
-}
+});

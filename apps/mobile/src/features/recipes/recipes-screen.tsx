@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useOffline } from '@/data/call';
 import { useFormats } from '@/data/use-formats';
 import { useRead } from '@/data/use-read';
@@ -29,7 +29,7 @@ export function RecipesScreen() {
   const [typed, setTyped] = useState('');
   const [query, setQuery] = useState('');
   useEffect(() => {
-    const timer = setTimeout(() => setQuery(typed.trim()), DEBOUNCE_MS);
+    const timer = setTimeout(() => startTransition(() => setQuery(typed.trim())), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [typed]);
   const showsRecent = offline && !query;
