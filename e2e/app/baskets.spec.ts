@@ -182,6 +182,24 @@ test('with the server gone, baskets still show after a restart, and cannot be sa
   await expect(button(page, 'Save')).toBeDisabled();
 });
 
+test('choosing among many pickup points in Profile moves the open baskets, not the closed one', async ({
+  page,
+  coop,
+}) => {
+  for (const letter of 'ABCDEFGH')
+    await coop.staff.call('createPickupPoint', { body: { name: `Shed ${letter}` } });
+  await memberWithOctober(page, coop);
+  coop.setClock('2026-10-07T10:00');
+  await openTab(page, 'Profile');
+  await expect(page.getByRole('radio')).toHaveText(['Market Hall']);
+  await button(page, 'Choose another').click();
+  await page.getByRole('radio', { name: 'Shed H' }).click();
+  await expect(shown(page, 'Pickup point saved')).toBeVisible();
+  await openTab(page, 'Baskets');
+  await expect(basketCard(page, '10-15')).toContainText('Shed H');
+  await expect(basketCard(page, '10-08')).toContainText('Market Hall');
+});
+
 test('a new member sees that there are no baskets and no notices, and that notifications are off', async ({
   page,
   coop,

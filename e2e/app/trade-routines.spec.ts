@@ -102,4 +102,10 @@ test('the app speaks the browser’s language until another is chosen in Profile
   await openTab('Bestellungen');
   await see('Dienstag, 29. September');
   await expect(page.locator('html')).toHaveAttribute('lang', 'de');
+
+  await openTab('Profil');
+  await text('Sprache').tap();
+  await page.getByRole('radio', { name: 'Français' }).tap();
+  await openTab('Commandes');
+  await see('Mardi 29 septembre');
 });

@@ -1,6 +1,8 @@
 import type { List, PickupPoint, Profile } from '@food-basket/api';
+import { useState } from 'react';
 import { describeError } from '@/data/errors';
 import type { Read } from '@/data/use-read';
+import { Button } from '@/ui/button';
 import { Callout } from '@/ui/callout';
 import { Card } from '@/ui/card';
 import { Choices } from '@/ui/choices';
@@ -11,13 +13,18 @@ import { pickupPointOptions } from './pickup-points';
 import { useTexts } from './texts';
 import { useUpdateProfile } from './use-update-profile';
 
+/** A longer list would bury the rest of Profile, so it opens on request. */
+const LISTED_AT_ONCE = 8;
+
 type Props = { points: Read<List<PickupPoint>>; profile: Profile };
 
 export function PickupPointCard({ points, profile }: Props) {
   const t = useTexts();
   const update = useUpdateProfile(t('pickupPoint'), () => showSuccess(t('pickupPointSaved')));
   const items = points.data?.items;
-  const chosen = items?.some(({ id }) => id === profile.pickup_point_id);
+  const chosen = items?.find(({ id }) => id === profile.pickup_point_id);
+  const [opened, setOpened] = useState(false);
+  const isFolded = chosen && !opened && (items?.length ?? 0) > LISTED_AT_ONCE;
 
   return (
     <Card>
@@ -28,9 +35,12 @@ export function PickupPointCard({ points, profile }: Props) {
         label={t('pickupPoint')}
         value={profile.pickup_point_id}
         disabled={update.disabled}
-        options={pickupPointOptions(items ?? [])}
+        options={pickupPointOptions(isFolded ? [chosen] : (items ?? []))}
         onChoose={(pickup_point_id) => update.send({ body: { pickup_point_id } })}
       />
+      {isFolded && (
+        <Button kind="secondary" label={t('otherPoints')} onPress={() => setOpened(true)} />
+      )}
       <Text variant="caption" color="muted">
         {t(profile.role === 'member' ? 'movesBaskets' : 'keepsOrders')}
       </Text>

@@ -4,6 +4,7 @@ export const { useTexts } = defineCatalog('profile', {
   en: {
     pickupPoint: 'Pickup point',
     pickupPointSaved: 'Pickup point saved',
+    otherPoints: 'Choose another',
     choosePoint: 'Choose where you pick up',
     noPoints: 'The co-op has no pickup points yet',
     movesBaskets: 'A change moves every basket that has not closed yet.',
@@ -15,6 +16,7 @@ export const { useTexts } = defineCatalog('profile', {
   es: {
     pickupPoint: 'Punto de recogida',
     pickupPointSaved: 'Punto de recogida guardado',
+    otherPoints: 'Elegir otro',
     choosePoint: 'Elige dónde recoges',
     noPoints: 'La cooperativa aún no tiene puntos de recogida',
     movesBaskets: 'El cambio se aplica a todas las cestas que aún no se han cerrado.',
@@ -26,6 +28,7 @@ export const { useTexts } = defineCatalog('profile', {
   fr: {
     pickupPoint: 'Point de retrait',
     pickupPointSaved: 'Point de retrait enregistré',
+    otherPoints: 'En choisir un autre',
     choosePoint: 'Choisissez votre point de retrait',
     noPoints: 'La coopérative n’a pas encore de point de retrait',
     movesBaskets: 'Le changement vaut pour tous les paniers qui ne sont pas encore clos.',
@@ -37,6 +40,7 @@ export const { useTexts } = defineCatalog('profile', {
   de: {
     pickupPoint: 'Abholstelle',
     pickupPointSaved: 'Abholstelle gespeichert',
+    otherPoints: 'Andere wählen',
     choosePoint: 'Wähle, wo du abholst',
     noPoints: 'Die Kooperative hat noch keine Abholstellen',
     movesBaskets: 'Eine Änderung gilt für alle Körbe, die noch offen sind.',
