@@ -2,6 +2,7 @@ import { existsSync, statSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { Command } from 'commander';
 import { sqliteFile } from '../db/sqlite.ts';
+import { reasonOf } from '../faults.ts';
 import { writeBackup } from '../features/backups/write-backup.ts';
 import { withExistingData } from './with-services.ts';
 
@@ -16,7 +17,9 @@ export const backupCommand = new Command('backup')
       if (file.replace(/-(wal|shm)$/, '') === sqliteFile(services.config.dataDir)) {
         throw new Error('That is the database itself. Choose another name.');
       }
-      await writeBackup(services, file);
+      await writeBackup(services, file).catch((error) => {
+        throw new Error(`Cannot back up to ${file}: ${reasonOf(error)}`);
+      });
       console.log(`Backed up to ${file}`);
     }),
   );

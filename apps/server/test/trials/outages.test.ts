@@ -32,6 +32,7 @@ test.skipIf(onPostgres)(
     expect((await staff('listBackups')).items).toEqual([]);
     const backup = await command(['backup', join(disk, 'backup')], market.env);
     expect([backup.code, existsSync(join(disk, 'backup'))]).toEqual([1, false]);
+    expect(backup.stderr).toContain(`Cannot back up to ${join(disk, 'backup')}`);
 
     rmSync(filler);
     await load.until('answer', 20);
