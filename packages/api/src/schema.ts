@@ -60,10 +60,7 @@ export function integer(min: number, max: number): Schema<number> {
   return typed(Joi.number().strict().integer().min(min).max(max));
 }
 
-/** A query string has only text, so its numbers and switches are converted. */
-export function queryInteger(min: number, max: number): Schema<number> {
-  return typed(Joi.number().integer().min(min).max(max));
-}
+/** A query string has only text, so its switches are converted. */
 export const queryFlag = typed<boolean>(Joi.boolean());
 
 const LONE_SURROGATE = /[\uD800-\uDFFF]/u;

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { defineEndpoints } from '../endpoint.ts';
 import { email, newPassword } from '../fields.ts';
-import { anyText, flag, type Infer, nothing, nullable, object, text, typed } from '../schema.ts';
+import { anyText, flag, nothing, nullable, object, text, typed } from '../schema.ts';
 import { signedIn } from './accounts.ts';
 
 export const currentPassword = typed<string>(Joi.string().max(256));
@@ -14,7 +14,6 @@ const linkOwner = object({
   /** False for an invitation. */
   has_password: flag,
 });
-export type LinkOwner = Infer<typeof linkOwner>;
 
 const mailChoices = object({ mail_notices: flag });
 

@@ -49,7 +49,6 @@ export type HarvestLine = Infer<typeof harvestLine>;
 const units = array(object({ product_id: id, qty: anyInteger }));
 
 const standardBasket = object({ plan_id: id, name: anyText, lines: units });
-export type StandardBasket = Infer<typeof standardBasket>;
 
 const basketToPack = object({
   id,
