@@ -104,6 +104,24 @@ test('every screen of a member is accessible', async ({ page }) => {
   });
 });
 
+test('on a small phone, a title and a product’s name keep their words whole', async ({ page }) => {
+  const lineCount = (word) =>
+    page
+      .getByText(word, { exact: true })
+      .first()
+      .evaluate((text) => {
+        const range = document.createRange();
+        range.selectNodeContents(text);
+        return range.getClientRects().length;
+      });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signInToApp(page, demoPerson('member'));
+  expect(await lineCount('Baskets')).toBe(1);
+  await page.getByRole('button', { name: /Add extras/ }).click();
+  await page.getByRole('searchbox').fill('asparagus');
+  await expect.poll(() => lineCount('Asparagus')).toBe(1);
+});
+
 test('with double-size text on a small phone in the dark, nothing of a member’s is cut off', async ({
   openPhone,
 }) => {

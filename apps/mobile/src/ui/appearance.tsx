@@ -2,15 +2,15 @@ import { palette } from '@food-basket/pictures';
 import type { ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useTextScale } from '@/device/text-scale';
-import { ColorsContext, StackedContext } from './theme';
+import { ColorsContext, RoomContext } from './theme';
 
 /** Follows the device for the whole app, because a listener in every text and row slows long lists. */
 export function Appearance({ children }: { children: ReactNode }) {
   const colors = palette[useColorScheme() === 'dark' ? 'dark' : 'light'];
-  const stacked = useWindowDimensions().width / useTextScale() < 270;
+  const room = useWindowDimensions().width / useTextScale();
   return (
     <ColorsContext value={colors}>
-      <StackedContext value={stacked}>{children}</StackedContext>
+      <RoomContext value={room}>{children}</RoomContext>
     </ColorsContext>
   );
 }

@@ -1,7 +1,15 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { Icon, type IconShape } from './icon';
 import { Text } from './text';
-import { type ColorName, pressedLook, radius, space, touchTarget, useColors } from './theme';
+import {
+  type ColorName,
+  pressedLook,
+  radius,
+  space,
+  touchTarget,
+  useColors,
+  useStacked,
+} from './theme';
 
 const looks = {
   primary: { ground: 'leaf', ink: 'onLeaf' },
@@ -30,6 +38,7 @@ function useLook(kind: NonNullable<Props['kind']>, disabled?: boolean) {
 
 export function Button({ label, onPress, kind = 'primary', icon, disabled, busy, grow }: Props) {
   const { ink, backgroundColor, colors } = useLook(kind, disabled && !busy);
+  const stacked = useStacked();
   return (
     <Pressable
       role="button"
@@ -46,7 +55,7 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled, busy,
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon icon={icon} color={ink} />
+        icon && !stacked && <Icon icon={icon} color={ink} />
       )}
       <Text bold center color={ink}>
         {label}

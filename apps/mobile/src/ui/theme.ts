@@ -36,9 +36,13 @@ export const typeScale = StyleSheet.create({
 });
 
 export const ColorsContext = createContext<Colors>(palette.light);
-export const StackedContext = createContext(false);
+/** The screen's width, divided by how much the person has enlarged their text. */
+export const RoomContext = createContext(Infinity);
 
 export const useColors = () => use(ColorsContext);
 
 /** True when text is so large for the screen that what sits side by side must stack. */
-export const useStacked = () => use(StackedContext);
+export const useStacked = () => use(RoomContext) < 270;
+
+/** True when decoration must give way, or words would break in the middle. */
+export const useNarrow = () => use(RoomContext) < 350;

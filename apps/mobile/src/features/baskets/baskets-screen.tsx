@@ -5,13 +5,13 @@ import { refreshAll } from '@/data/cache';
 import { useFormats } from '@/data/use-formats';
 import { useRead } from '@/data/use-read';
 import { useTexts as useTabTexts } from '@/navigation/texts';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { Heading } from '@/ui/text';
-import { space, useStacked } from '@/ui/theme';
+import { space, useNarrow } from '@/ui/theme';
 import { BasketCard } from './basket-card';
 import { useTexts } from './texts';
 
@@ -19,13 +19,13 @@ export function BasketsScreen() {
   const t = useTexts();
   const { month } = useFormats();
   const baskets = useRead('listBaskets');
+  const AwayButton = useNarrow() ? IconButton : Button;
   const away = (
-    <Button kind="plain" icon={Plane} label={t('away')} onPress={() => router.push('/away')} />
+    <AwayButton kind="plain" icon={Plane} label={t('away')} onPress={() => router.push('/away')} />
   );
-  const stacked = useStacked();
 
   return (
-    <Screen title={useTabTexts()('baskets')} read={baskets} actions={!stacked && away}>
+    <Screen title={useTabTexts()('baskets')} read={baskets} actions={away}>
       <Loaded read={baskets}>
         {({ items }) => (
           <List

@@ -9,7 +9,7 @@ import { Column, growing, Row } from '@/ui/layout';
 import { Picture } from '@/ui/picture';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
-import { pressedLook, space, touchTarget, useStacked } from '@/ui/theme';
+import { pressedLook, space, touchTarget, useNarrow, useStacked } from '@/ui/theme';
 import type { BasketItem } from './basket-items';
 import { type Edit, isChange } from './edits';
 import { ShortageNote } from './shortage-note';
@@ -30,6 +30,7 @@ export const ItemRow = memo(function ItemRow({ item, edit, repeatQty = 0, onEdit
   const t = useTexts();
   const { money } = useFormats();
   const stacked = useStacked();
+  const narrow = useNarrow();
   const { added_qty: added, repeat } = edit ?? { added_qty: item.added_qty };
   const included = item.default_qty;
   const isHeld = included + added > 0;
@@ -62,7 +63,7 @@ export const ItemRow = memo(function ItemRow({ item, edit, repeatQty = 0, onEdit
           style={({ pressed }) => [growing, !stacked && { flexBasis: 0 }, pressed && pressedLook]}
         >
           <Row gap="md" style={{ minHeight: touchTarget }}>
-            {!stacked && (
+            {!narrow && (
               <View style={isSoldOut && { opacity: 0.45 }}>
                 <Picture picture={item.picture} />
               </View>

@@ -7,7 +7,7 @@ import { Icon } from '@/ui/icon';
 import { Column, growing, Row } from '@/ui/layout';
 import { Picture } from '@/ui/picture';
 import { Text } from '@/ui/text';
-import { pressedLook, space, touchTarget, useStacked } from '@/ui/theme';
+import { pressedLook, space, touchTarget, useNarrow } from '@/ui/theme';
 
 /** Where a row's text begins, after its picture. */
 export const TEXT_INSET = 64;
@@ -39,10 +39,10 @@ export function LineRow({
   end,
   children,
 }: Props) {
-  const stacked = useStacked();
+  const narrow = useNarrow();
   const about = (
     <Row gap="md" style={{ minHeight: touchTarget }}>
-      {!stacked && (
+      {!narrow && (
         <Column style={dimmed && { opacity: 0.35 }}>
           <Picture picture={picture} />
         </Column>
@@ -80,7 +80,7 @@ export function LineRow({
         {end}
       </Row>
       {note && (
-        <Row style={{ paddingLeft: stacked ? 0 : TEXT_INSET }}>
+        <Row style={{ paddingLeft: narrow ? 0 : TEXT_INSET }}>
           <Icon icon={MessageSquareText} color="leaf" size={16} />
           <Text variant="detail" color="leaf">
             {note}

@@ -2,7 +2,7 @@ import type { Usual } from '@food-basket/api';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { Chip } from '@/ui/chips';
 import { Row } from '@/ui/layout';
-import { useStacked } from '@/ui/theme';
+import { useNarrow } from '@/ui/theme';
 import { TEXT_INSET } from './line-row';
 import { useTexts } from './texts';
 
@@ -16,7 +16,7 @@ export function UsualOffer({
   const t = useTexts();
   const label = note ? t('asLastTimeWithNote', { qty, note }) : t('asLastTime', { qty });
   return (
-    <Row style={{ paddingLeft: useStacked() ? 0 : TEXT_INSET }}>
+    <Row style={{ paddingLeft: useNarrow() ? 0 : TEXT_INSET }}>
       <Chip role="button" icon={RotateCcw} label={label} onPress={onPress} />
     </Row>
   );
