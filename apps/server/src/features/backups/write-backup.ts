@@ -7,7 +7,8 @@ import type { Services } from '../../services.ts';
 import { takeSnapshot } from './take-snapshot.ts';
 
 export const UNFINISHED = '.unfinished-backup-';
-const PIECE_BYTES = 512 * 1024;
+/** Larger pieces pile up in memory between collections, and smaller ones are slow. */
+const PIECE_BYTES = 128 * 1024;
 
 /** A backup is a gzipped snapshot. It takes its name only once it is whole and on disk. */
 export async function writeBackup(
@@ -23,7 +24,12 @@ export async function writeBackup(
     createReadStream(snapshot, { highWaterMark: PIECE_BYTES }),
     createGzip({ level: 3, chunkSize: PIECE_BYTES }),
     // Synced piece by piece, since an order's own sync would wait behind one large one.
-    createWriteStream(packed, { flags: 'as', mode: 0o600, flush: true }),
+    createWriteStream(packed, {
+      flags: 'as',
+      mode: 0o600,
+      flush: true,
+      highWaterMark: 8 * PIECE_BYTES,
+    }),
   );
   await rename(packed, file);
 }
