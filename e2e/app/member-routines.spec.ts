@@ -1,4 +1,4 @@
-import { expect, test } from '../kit/index.ts';
+import { expect, screenshot, test } from '../kit/index.ts';
 import {
   basketCard,
   button,
@@ -132,4 +132,25 @@ test('reminders ring at the co-op’s hour after the clock change, and missed on
   expect(await raised()).toEqual([expect.stringMatching(/29 October closes Tue,? 27 Oct, 20:00/)]);
   await page.clock.fastForward('47:00:00');
   expect((await raised()).slice(1)).toEqual(['Pick up your basket today: Market Hall']);
+});
+
+test('moving to a pickup point that is closed on a basket’s day asks first', async ({
+  page,
+  coop,
+}) => {
+  const school = await coop.staff.call('createPickupPoint', { body: { name: 'School' } });
+  await coop.staff.call('createClosure', {
+    body: { from_date: '2026-10-01', to_date: '2026-10-01', pickup_point_id: school.id },
+  });
+  await memberWithOctober(page, coop);
+  await expect(basketCard(page, '10-01')).toBeVisible();
+  await openTab(page, 'Profile');
+  await page.getByRole('radio', { name: 'School' }).click();
+  await expect(page.getByRole('dialog')).toContainText(
+    /School is closed on Thursday 1 October.*29 October/,
+  );
+  await screenshot(page, 'closed-point');
+  await button(page, 'Change anyway').click();
+  await openTab(page, 'Baskets');
+  await expect(basketCard(page, '10-01')).toContainText('Cancelled');
 });

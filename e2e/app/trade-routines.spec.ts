@@ -56,8 +56,11 @@ test.describe(() => {
     await see(/It is placed on Mon 26 Oct, 12:00/);
     await page.getByRole('searchbox', { name: 'Add a product' }).fill('lett');
     await text('Lettuces').tap();
-    await press('Add Leeks', 'Save changes');
-    await see('Standing order saved');
+    await press('Add Leeks', 'Back');
+    await see('Your changes are not saved');
+    await openStanding();
+    await press('Save changes');
+    await see('It applies from the pickup on Tue 27 Oct');
 
     await coop.setStock(tomatoes, 0);
     coop.setClock('2026-10-26T17:30');

@@ -2,7 +2,8 @@ import type { AnswerOf, AnyRequest, AppEndpoints, RequestOf } from '@food-basket
 import { useEffect, useRef } from 'react';
 import { newKey } from '@/device/new-key';
 import { useOffline } from './call';
-import { type Handlers, pendingWrites, send, useSendingKeys, type WriteName } from './writes';
+import type { WriteName } from './write-effects';
+import { announce, type Handlers, pendingWrites, send, useSendingKeys } from './writes';
 
 /**
  * A write that can never act twice. `action` is the button's label, for "not confirmed" messages.
@@ -30,19 +31,21 @@ export function useWrite<Name extends WriteName>(
   return {
     busy,
     disabled: offline || busy,
-    send(request: RequestOf<AppEndpoints[Name]>) {
+    send(request: RequestOf<AppEndpoints[Name]>, contents?: string) {
       const given = request as AnyRequest;
       // Pressing again after no answer keeps the key, in case the first attempt is still on its way.
       const earlier = pendingWrites
         .get()
         .find((write) => write.name === name && write.request.params?.id === given.params?.id);
-      return send(
-        { key: earlier?.key ?? newKey(), name, request: given, action: options.action },
-        {
-          onDone: (answer) => latest.current?.onDone?.(answer as AnswerOf<AppEndpoints[Name]>),
-          onRefused: (refusal) => latest.current?.onRefused?.(refusal),
+      const key = earlier?.key ?? newKey();
+      const write = { key, name, request: given, action: options.action, contents };
+      return send(write, {
+        onDone(answer) {
+          if (latest.current) latest.current.onDone?.(answer as AnswerOf<AppEndpoints[Name]>);
+          else if (options.onDone) announce(write);
         },
-      );
+        onRefused: (refusal) => latest.current?.onRefused?.(refusal),
+      });
     },
   };
 }

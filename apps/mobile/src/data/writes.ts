@@ -1,20 +1,16 @@
-import {
-  type AnswerOf,
-  type AnyRequest,
-  type AppEndpoints,
-  Refusal,
-  type RequestOf,
-} from '@food-basket/api';
+import { type AnyRequest, Refusal } from '@food-basket/api';
 import { create } from 'zustand';
-import { dismissToasts, showError, showSuccess } from '@/ui/toast';
-import { type ReadName, refreshAll } from './cache';
+import { dismissRetry, dismissToasts, showError, showSuccess } from '@/ui/toast';
+import { refreshAll } from './cache';
 import { call, callByName, Discarded, isRefusal } from './call';
 import { describeError } from './errors';
 import { onAuthStateChange } from './session';
 import { storedState } from './stored';
 import { t } from './texts';
+import { consequences, explanations, type Wording, type WriteName } from './write-effects';
 
-export type WriteName = Exclude<keyof AppEndpoints, ReadName>;
+/** After this long, a request is no longer on its way. */
+const LONGEST_JOURNEY_MS = 10 * 60_000;
 
 /** A write whose answer has not been seen. It is stored before it is sent. */
 export interface PendingWrite {
@@ -23,14 +19,19 @@ export interface PendingWrite {
   request: AnyRequest;
   /** The words on the button that was pressed. */
   action: string;
+  /** What it holds, in words. */
+  contents?: string;
   /** The server was asked, and had no record of it. */
   missed?: boolean;
+  /** What it was made from has changed since, so it must not be sent again as it is. */
+  outdated?: boolean;
+  /** It is no longer shown, but its key is kept in case it still arrives. */
+  dismissedAt?: number;
 }
 
 export interface Handlers<Answer = unknown> {
   onDone?: (answer: Answer) => void;
-  /** Returns better words for the toast, or true when it has told the person itself. */
-  onRefused?: (refusal: Refusal) => string | boolean | undefined;
+  onRefused?: (refusal: Refusal) => Wording;
 }
 
 export const pendingWrites = storedState<PendingWrite[]>('pending-writes', []);
@@ -39,48 +40,56 @@ export const useSendingKeys = create<string[]>(() => []);
 const handlersByKey = new Map<string, Handlers>();
 onAuthStateChange(() => handlersByKey.clear());
 
-const consequences = new Map<WriteName, (answer: never, request: never) => void>();
-
-/** What the phone must do once a write is known to have happened, even if that is after a restart. */
-export function afterWrite<Name extends WriteName>(
-  name: Name,
-  consequence: (
-    answer: AnswerOf<AppEndpoints[Name]>,
-    request: RequestOf<AppEndpoints[Name]>,
-  ) => void,
-) {
-  consequences.set(name, consequence);
-}
-
 const others = ({ key }: PendingWrite) => pendingWrites.get().filter((other) => other.key !== key);
 const isPending = ({ key }: PendingWrite) => pendingWrites.get().some((other) => other.key === key);
+const isOutdated = ({ key }: PendingWrite) =>
+  pendingWrites.get().some((other) => other.key === key && other.outdated);
 const remember = (write: PendingWrite) => pendingWrites.set([...others(write), write]);
 
-export function forget(write: PendingWrite) {
+function amend(matches: (write: PendingWrite) => boolean, changes: Partial<PendingWrite>) {
+  const all = pendingWrites.get();
+  if (all.some(matches))
+    pendingWrites.set(all.map((write) => (matches(write) ? { ...write, ...changes } : write)));
+}
+
+export const dismiss = ({ key }: PendingWrite) =>
+  amend((write) => write.key === key, { dismissedAt: Date.now() });
+
+/** Call it when the person changes what these writes are made from. */
+export function outdateWrites(...names: WriteName[]) {
+  dismissRetry();
+  amend(({ name, outdated }) => names.includes(name) && !outdated, { outdated: true });
+}
+
+export const announce = ({ action, contents }: PendingWrite) =>
+  showSuccess(t('confirmed', { action }), contents);
+
+function forget(write: PendingWrite) {
   pendingWrites.set(others(write));
   handlersByKey.delete(write.key);
 }
 
 function finish(write: PendingWrite, answer: unknown) {
   const handlers = handlersByKey.get(write.key);
-  consequences.get(write.name)?.(answer as never, write.request as never);
+  consequences.get(write.name)?.(answer as never, write.request as never, isOutdated(write));
   forget(write);
   refreshAll();
   if (handlers) handlers.onDone?.(answer);
-  else showSuccess(t('confirmed', { action: write.action }));
+  else announce(write);
 }
 
 function refuse(write: PendingWrite, refusal: Refusal) {
   const handlers = handlersByKey.get(write.key);
+  // With this conflict an earlier attempt went through, so there is nothing to retry.
+  const canRetry = !isOutdated(write) && refusal.code !== 'idempotency_conflict';
   forget(write);
   refreshAll();
-  const words = handlers?.onRefused?.(refusal);
+  const sendInstead = (request: AnyRequest) => send({ ...write, request }, handlers);
+  const words =
+    handlers?.onRefused?.(refusal) ||
+    explanations.get(write.name)?.(refusal, write.request, sendInstead);
   if (words === true) return;
-  // With this conflict an earlier attempt went through, so there is nothing to retry.
-  const retry = isRefusal(refusal, 'idempotency_conflict')
-    ? undefined
-    : () => send(write, handlers);
-  showError(words || describeError(refusal), retry);
+  showError(words || describeError(refusal), canRetry ? () => send(write, handlers) : undefined);
 }
 
 /** Sends once. A write is only ever sent again because the person asks. */
@@ -108,7 +117,11 @@ async function settle(write: PendingWrite) {
   if (!waiting()) return;
   await call('getWrite', { params: { key: write.key } }).then(
     (answer) => waiting() && finish(write, answer),
-    (error) => waiting() && isRefusal(error, 'not_found') && remember({ ...write, missed: true }),
+    (error) => {
+      if (!waiting() || !isRefusal(error, 'not_found')) return;
+      if (Date.now() > (write.dismissedAt ?? Infinity) + LONGEST_JOURNEY_MS) forget(write);
+      else amend(({ key, missed }) => key === write.key && !missed, { missed: true });
+    },
   );
 }
 

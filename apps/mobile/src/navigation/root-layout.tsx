@@ -19,6 +19,7 @@ import { fonts, useColors } from '@/ui/theme';
 import { dismissToasts, ToastHost } from '@/ui/toast';
 // Loaded at launch: a write from before a restart may be confirmed before its screen opens.
 import '@/features/orders/consequences';
+import '@/features/orders/refusals';
 import '@/features/profile/use-update-profile';
 import { stackOptions } from './plain-stack';
 

@@ -1,3 +1,5 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { Button } from './button';
 import { Column } from './layout';
@@ -33,6 +35,9 @@ export function confirm(question: Question) {
 export function ConfirmHost() {
   const t = useTexts();
   const question = useQuestion();
+  // A browser's Back button leaves the screen that asked.
+  const pathname = usePathname();
+  useEffect(() => dropQuestion, [pathname]);
   if (!question) return null;
   const { title, details, confirmLabel, cancelLabel = t('cancel'), danger, answer } = question;
   return (

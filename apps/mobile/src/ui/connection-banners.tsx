@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useState } from 'react';
 import { fetchTimes } from '@/data/cache';
 import { useOffline } from '@/data/call';
-import { forget, pendingWrites, send, useSendingKeys } from '@/data/writes';
+import { dismiss, type PendingWrite, pendingWrites, send, useSendingKeys } from '@/data/writes';
 import { Button } from './button';
 import { Callout } from './callout';
 import { Column } from './layout';
@@ -30,12 +30,19 @@ function OfflineBanner({ path = '' }: { path?: string }) {
   return <Callout icon={CloudOff} title={t('offline')} details={details} />;
 }
 
+function stateOf({ missed, outdated }: PendingWrite) {
+  if (!missed) return 'checking';
+  return outdated ? 'missedAndChanged' : 'missed';
+}
+
 /** Says that the server cannot be reached, and which writes got no answer. */
 export function ConnectionBanners({ path }: { path?: string }) {
   const t = useTexts();
   const offline = useOffline();
   const sendingKeys = useSendingKeys();
-  const unanswered = pendingWrites.useValue().filter(({ key }) => !sendingKeys.includes(key));
+  const unanswered = pendingWrites
+    .useValue()
+    .filter(({ key, dismissedAt }) => !sendingKeys.includes(key) && !dismissedAt);
   if (!offline && unanswered.length === 0) return null;
   return (
     <Column gap="sm" style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
@@ -46,10 +53,10 @@ export function ConnectionBanners({ path }: { path?: string }) {
           tone="bad"
           icon={CircleHelp}
           title={t('notConfirmed', { action: write.action })}
-          details={[t(write.missed ? 'missed' : 'checking')]}
-          onDismiss={write.missed ? () => forget(write) : undefined}
+          details={[write.contents ?? [], t(stateOf(write))].flat()}
+          onDismiss={write.missed ? () => dismiss(write) : undefined}
         >
-          {!offline && <Button label={t('retry')} onPress={() => send(write)} />}
+          {!offline && !write.outdated && <Button label={t('retry')} onPress={() => send(write)} />}
         </Callout>
       ))}
     </Column>

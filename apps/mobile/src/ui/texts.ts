@@ -27,6 +27,8 @@ export const { t, useTexts } = defineCatalog('ui', {
     crashed: 'Something went wrong on this screen',
     unread_one: '{{count}} unread',
     unread_other: '{{count}} unread',
+    missedAndChanged:
+      'The co-op has no record of it. You have made changes since, so send it anew.',
   },
   es: {
     add: 'Añadir {{name}}',
@@ -54,6 +56,8 @@ export const { t, useTexts } = defineCatalog('ui', {
     crashed: 'Algo ha fallado en esta pantalla',
     unread_one: '{{count}} sin leer',
     unread_other: '{{count}} sin leer',
+    missedAndChanged:
+      'A la cooperativa no le consta. Has hecho cambios desde entonces: envíalo de nuevo.',
   },
   fr: {
     add: 'Ajouter {{name}}',
@@ -81,6 +85,8 @@ export const { t, useTexts } = defineCatalog('ui', {
     crashed: 'Un problème est survenu sur cet écran',
     unread_one: '{{count}} non lu',
     unread_other: '{{count}} non lus',
+    missedAndChanged:
+      'La coopérative n’en a aucune trace. Vous avez fait des changements depuis : renvoyez-les.',
   },
   de: {
     add: '{{name}} hinzufügen',
@@ -108,5 +114,7 @@ export const { t, useTexts } = defineCatalog('ui', {
     crashed: 'Auf dieser Seite ist etwas schiefgegangen',
     unread_one: '{{count}} ungelesen',
     unread_other: '{{count}} ungelesen',
+    missedAndChanged:
+      'Bei der Kooperative ist nichts angekommen. Du hast seitdem etwas geändert, sende es also neu.',
   },
 });

@@ -1,26 +1,34 @@
 import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { Toaster, toast } from 'sonner-native';
+import { Button } from './button';
 import { t } from './texts';
-import { radius, touchTarget, typeScale, useColors } from './theme';
+import { radius, typeScale, useColors } from './theme';
 
 // The text is the id, so that pressing twice does not pile up two of the same.
-export const showSuccess = (message: string) => toast.success(message, { id: message });
+export const showSuccess = (message: string, description?: string) =>
+  toast.success(message, { id: message, description, ...(description && { duration: 8000 }) });
 
-export const showError = (message: string, retry?: () => void) =>
-  toast.error(message, {
+let offeringRetry: string | undefined;
+
+export function dismissRetry() {
+  if (offeringRetry) toast.dismiss(offeringRetry);
+  offeringRetry = undefined;
+}
+
+export function showError(message: string, retry?: () => void) {
+  if (!retry) return toast.error(message, { id: message, important: true });
+  offeringRetry = message;
+  const onPress = () => {
+    dismissRetry();
+    retry();
+  };
+  return toast.error(message, {
     id: message,
     important: true,
-    ...(retry && {
-      duration: 10_000,
-      action: {
-        label: t('retry'),
-        onClick: () => {
-          toast.dismiss(message);
-          retry();
-        },
-      },
-    }),
+    duration: 10_000,
+    action: <Button kind="secondary" label={t('retry')} onPress={onPress} />,
   });
+}
 
 export const dismissToasts = () => toast.dismiss();
 
@@ -42,13 +50,7 @@ export function ToastHost() {
           borderRadius: radius.control,
         },
         titleStyle: { ...typeScale.detail, color: colors.ground },
-        actionButtonStyle: {
-          minHeight: touchTarget,
-          justifyContent: 'center',
-          backgroundColor: colors.paleLeaf,
-          borderColor: colors.paleLeaf,
-        },
-        actionButtonTextStyle: { ...typeScale.detail, color: colors.leaf },
+        descriptionStyle: { ...typeScale.caption, color: colors.ground },
       }}
     />
   );

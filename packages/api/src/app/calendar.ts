@@ -25,6 +25,8 @@ export const pickupPointShape = {
   cutoff_time: timeOfDay,
   /** The dates that an order placed now can have, earliest first. */
   pickup_dates: array(date),
+  /** Those that are not over. */
+  closures: array(object({ from_date: date, to_date: date })),
 };
 export const pickupPoint = object(pickupPointShape);
 export type PickupPoint = Infer<typeof pickupPoint>;

@@ -1,6 +1,6 @@
 import type { BasketDetail } from '@food-basket/api';
 import { updateCached } from '@/data/cache';
-import { afterWrite } from '@/data/writes';
+import { afterWrite } from '@/data/write-effects';
 import { dropEdits } from './edits';
 
 function showAtOnce(basket: BasketDetail) {

@@ -3,7 +3,7 @@ import { useFormats } from '@/data/use-formats';
 import { DivergedQuestion } from '@/features/pos/diverged-question';
 import { EditableLine, stockWarning } from '@/features/pos/editable-line';
 import { withUnits } from '@/features/pos/lines';
-import { edits, selectLine, useSaved, useSelection } from '@/features/pos/selection';
+import { selectLine, setEdits, useSaved, useSelection } from '@/features/pos/selection';
 import { useCatalog } from '@/features/pos/use-catalog';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -114,7 +114,7 @@ function Checkout({ editing }: { editing: boolean }) {
                 </>
               )}
               {editing && edited && !diverged && (
-                <Button kind="plain" label={t('undo')} onPress={() => edits.set(null)} />
+                <Button kind="plain" label={t('undo')} onPress={() => setEdits(null)} />
               )}
             </Scroll>
           )

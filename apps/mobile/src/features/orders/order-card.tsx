@@ -1,6 +1,7 @@
 import type { Order } from '@food-basket/api';
 import { router } from 'expo-router';
 import { useFormats } from '@/data/use-formats';
+import { edits, setEdits } from '@/features/pos/selection';
 import { useTexts as usePosTexts } from '@/features/pos/texts';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
@@ -8,6 +9,12 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { OrderBadge } from './order-badge';
 import { useTexts } from './texts';
+
+function openSaved() {
+  // Clearing POS leaves the saved order as it is.
+  if (edits.get()?.lines.length === 0) setEdits(null);
+  router.navigate('/edit-order');
+}
 
 export function OrderCard({ order }: { order: Order }) {
   const t = useTexts();
@@ -19,7 +26,7 @@ export function OrderCard({ order }: { order: Order }) {
       testID={`order-${order.status}`}
       border={saved ? 'carrot' : 'line'}
       style={[{ gap: space.sm }, saved && { borderStyle: 'dashed' }]}
-      onPress={() => router.navigate(saved ? '/edit-order' : `/order/${order.id}`)}
+      onPress={saved ? openSaved : () => router.navigate(`/order/${order.id}`)}
     >
       <Row stack spread>
         <Text bold>{order.pickup_date ? dayTitle(order.pickup_date) : t('notPlacedYet')}</Text>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useFormats } from '@/data/use-formats';
+import { chooseDate } from '@/features/pos/selection';
 import { addressAndHours } from '@/features/profile/pickup-points';
 import { Callout } from '@/ui/callout';
 import { Card } from '@/ui/card';
@@ -9,7 +10,7 @@ import { MenuRow } from '@/ui/menu-row';
 import { useTexts } from './texts';
 import type { usePickup } from './use-pickup';
 
-export function PickupCard({ known, point, date, choose }: ReturnType<typeof usePickup>) {
+export function PickupCard({ known, point, date, closedDate }: ReturnType<typeof usePickup>) {
   const t = useTexts();
   const { shortDay } = useFormats();
   if (!known) return null;
@@ -27,6 +28,7 @@ export function PickupCard({ known, point, date, choose }: ReturnType<typeof use
   return (
     <Card style={{ overflow: 'hidden' }}>
       <MenuRow icon={MapPin} label={point.name} detail={addressAndHours(point)} />
+      {date && closedDate && <Callout title={t('dateClosed', { day: shortDay(closedDate) })} />}
       {date ? (
         <ChipRow label={t('pickupDate')}>
           {point.pickup_dates.map((open) => (
@@ -34,7 +36,7 @@ export function PickupCard({ known, point, date, choose }: ReturnType<typeof use
               key={open}
               label={shortDay(open)}
               selected={open === date}
-              onPress={() => choose(open)}
+              onPress={() => chooseDate(open)}
             />
           ))}
         </ChipRow>

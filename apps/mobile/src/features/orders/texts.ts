@@ -44,6 +44,7 @@ export const { t, useTexts } = defineCatalog('orders', {
     opensInPos: 'The copy opens in POS, where you can change it before placing it.',
     replacesSaved: 'The copy opens in POS, and your saved order will be replaced.',
     replacesSelection: 'It also takes the place of what you have selected there.',
+    dateClosed: '{{day}} is no longer open for orders. Check the date.',
   },
   es: {
     summary: 'Resumen',
@@ -88,6 +89,7 @@ export const { t, useTexts } = defineCatalog('orders', {
     opensInPos: 'La copia se abre en Tienda, donde puedes cambiarla antes de pedirla.',
     replacesSaved: 'La copia se abre en Tienda y sustituirá a tu pedido guardado.',
     replacesSelection: 'También sustituye a lo que tienes seleccionado allí.',
+    dateClosed: 'Ya no se admiten pedidos para el {{day}}. Revisa la fecha.',
   },
   fr: {
     summary: 'Récapitulatif',
@@ -133,6 +135,7 @@ export const { t, useTexts } = defineCatalog('orders', {
     opensInPos: 'La copie s’ouvre dans Étal, où vous pouvez la modifier avant de commander.',
     replacesSaved: 'La copie s’ouvre dans Étal et remplacera votre commande enregistrée.',
     replacesSelection: 'Elle remplace aussi ce que vous y avez sélectionné.',
+    dateClosed: 'Les commandes pour le {{day}} sont closes. Vérifiez la date.',
   },
   de: {
     summary: 'Übersicht',
@@ -178,5 +181,6 @@ export const { t, useTexts } = defineCatalog('orders', {
     opensInPos: 'Die Kopie öffnet sich im Markt, wo du sie vor dem Bestellen ändern kannst.',
     replacesSaved: 'Die Kopie öffnet sich im Markt und ersetzt deine gespeicherte Bestellung.',
     replacesSelection: 'Sie ersetzt auch, was du dort ausgewählt hast.',
+    dateClosed: 'Für {{day}} kann nicht mehr bestellt werden. Prüfe das Datum.',
   },
 });

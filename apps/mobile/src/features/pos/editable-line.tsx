@@ -82,10 +82,8 @@ export function EditableLine({
         <NoteSheet
           line={line}
           product={product}
-          onDone={(note) => {
-            setNoting(false);
-            if (note !== line.note) onChange({ ...line, note });
-          }}
+          onChange={(note) => onChange({ ...line, note })}
+          onClose={() => setNoting(false)}
         />
       )}
     </>

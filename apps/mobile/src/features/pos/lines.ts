@@ -37,3 +37,14 @@ export const sameLines = (some: Line[], others: Line[]) =>
 /** The prices that the screen shows, which are the only ones the client may be charged. */
 export const pricesOf = (lines: Line[]) =>
   Object.fromEntries(lines.map((line) => [line.product_id, line.unit_price_cents]));
+
+export const inWords = (lines: Line[]) =>
+  withUnits(lines)
+    .map(({ qty, name }) => `${qty} × ${name}`)
+    .join(', ');
+
+const GIST_LINES = 4;
+
+/** Enough to tell one order from another. */
+export const gistOf = (lines: Line[]) =>
+  inWords(lines.slice(0, GIST_LINES)) + (lines.length > GIST_LINES ? '…' : '');

@@ -8,19 +8,29 @@ import { Sheet } from '@/ui/sheet';
 import type { Line } from './lines';
 import { useTexts } from './texts';
 
-type Props = { line: Line; product?: Product; onDone: (note: string | null) => void };
+type Props = {
+  line: Line;
+  product?: Product;
+  onChange: (note: string | null) => void;
+  onClose: () => void;
+};
 
-export function NoteSheet({ line, product, onDone }: Props) {
+export function NoteSheet({ line, product, onChange, onClose }: Props) {
   const t = useTexts();
   const [text, setText] = useState(line.note ?? '');
   const valid = !check(note, text).fields;
   const over = noteLength(text) - MAX_NOTE_LENGTH;
   const problem = over > 0 ? t('noteTooLong', { count: over }) : t('noteInvalid');
-  // Closing the sheet keeps the note too, so that nothing typed is lost.
-  const save = () => valid && onDone(cleanNote(text));
+  const close = () => valid && onClose();
+
+  // Kept as it is typed, so that no way of leaving the sheet loses it.
+  function type(typed: string) {
+    setText(typed);
+    if (!check(note, typed).fields) onChange(cleanNote(typed));
+  }
 
   return (
-    <Sheet title={line.name} onClose={save}>
+    <Sheet title={line.name} onClose={close}>
       {product && <ProductFacts product={product} />}
       <Field
         multiline
@@ -29,10 +39,10 @@ export function NoteSheet({ line, product, onDone }: Props) {
         hint={`${noteLength(text)} / ${MAX_NOTE_LENGTH}`}
         error={valid ? null : problem}
         value={text}
-        onChangeText={setText}
+        onChangeText={type}
         style={{ minHeight: 96, verticalAlign: 'top' }}
       />
-      <Button label={t('saveNote')} disabled={!valid} onPress={save} />
+      <Button label={t('saveNote')} disabled={!valid} onPress={close} />
     </Sheet>
   );
 }

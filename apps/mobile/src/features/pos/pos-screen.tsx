@@ -11,7 +11,7 @@ import { Loaded } from '@/ui/states';
 import { withUnits } from './lines';
 import { ProductList } from './product-list';
 import { RunningTotal } from './running-total';
-import { edits, type Saved, select, useSaved, useSelection } from './selection';
+import { chooseDate, edits, type Saved, select, useSaved, useSelection } from './selection';
 import { useTexts } from './texts';
 import { type Catalog, useCatalog } from './use-catalog';
 
@@ -59,7 +59,9 @@ function ClearButton({ saved }: { saved: Saved }) {
   async function clear() {
     const details = saved.id ? [t('savedStays')] : [];
     const question = { title: t('clearQuestion'), details, confirmLabel: t('clear'), danger: true };
-    if (await confirm(question)) select(saved, () => []);
+    if (!(await confirm(question))) return;
+    select(saved, () => []);
+    chooseDate(null);
   }
   return hasLines && <IconButton icon={Trash} label={t('clear')} onPress={clear} />;
 }

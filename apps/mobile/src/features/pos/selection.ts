@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { storedState } from '@/data/stored';
 import { useRead } from '@/data/use-read';
+import { outdateWrites } from '@/data/writes';
 import { type Line, sameLines, withLine } from './lines';
 
 /** The client's saved order; without one, no id and no lines. */
@@ -13,8 +14,25 @@ export interface Saved {
   loading: boolean;
 }
 
+type Edits = { base: string | null; lines: Line[] };
+
 /** The selection once it differs from `base`, the saved order that it began as. */
-export const edits = storedState<{ base: string | null; lines: Line[] } | null>('selection', null);
+export const edits = storedState<Edits | null>('selection', null);
+
+/** Null until a pickup date is chosen, which means the earliest. */
+export const chosenDate = storedState<string | null>('pickup-date', null);
+
+const outdate = () => outdateWrites('placeOrder', 'saveOrder', 'duplicateOrder');
+
+export function setEdits(next: Edits | null) {
+  outdate();
+  edits.set(next);
+}
+
+export function chooseDate(date: string | null) {
+  outdate();
+  chosenDate.set(date);
+}
 
 export function useSaved(): Saved {
   const list = useRead('listOrders');
@@ -48,7 +66,7 @@ export const useLine = (saved: Saved, productId: string) =>
 export function select(saved: Saved, change: (lines: Line[]) => Line[]) {
   const { base, lines } = edits.get() ?? { base: saved.id, lines: saved.lines };
   const next = change(lines);
-  edits.set(base === saved.id && sameLines(next, saved.lines) ? null : { base, lines: next });
+  setEdits(base === saved.id && sameLines(next, saved.lines) ? null : { base, lines: next });
 }
 
 export const selectLine = (saved: Saved, line: Line) =>

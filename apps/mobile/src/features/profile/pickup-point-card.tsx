@@ -11,6 +11,7 @@ import { Heading, Text } from '@/ui/text';
 import { showSuccess } from '@/ui/toast';
 import { pickupPointOptions } from './pickup-points';
 import { useTexts } from './texts';
+import { useClosureQuestion } from './use-closure-question';
 import { useUpdateProfile } from './use-update-profile';
 
 /** A longer list would bury the rest of Profile, so it opens on request. */
@@ -25,6 +26,12 @@ export function PickupPointCard({ points, profile }: Props) {
   const chosen = items?.find(({ id }) => id === profile.pickup_point_id);
   const [opened, setOpened] = useState(false);
   const isFolded = chosen && !opened && (items?.length ?? 0) > LISTED_AT_ONCE;
+  const mayMoveTo = useClosureQuestion(profile);
+
+  async function choose(pickup_point_id: string | null) {
+    const point = items?.find(({ id }) => id === pickup_point_id);
+    if (point && (await mayMoveTo(point))) update.send({ body: { pickup_point_id } });
+  }
 
   return (
     <Card>
@@ -36,7 +43,7 @@ export function PickupPointCard({ points, profile }: Props) {
         value={profile.pickup_point_id}
         disabled={update.disabled}
         options={pickupPointOptions(isFolded ? [chosen] : (items ?? []))}
-        onChoose={(pickup_point_id) => update.send({ body: { pickup_point_id } })}
+        onChoose={choose}
       />
       {isFolded && (
         <Button kind="secondary" label={t('otherPoints')} onPress={() => setOpened(true)} />

@@ -1,6 +1,8 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useAuth } from '@/data/session';
+import { probe } from '@/data/use-connection';
 import { useRead } from '@/data/use-read';
+import { pendingWrites } from '@/data/writes';
 import { AccountRow } from '@/features/account/account-row';
 import { signOut } from '@/features/auth/auth';
 import { BalanceRow } from '@/features/billing/balance-row';
@@ -9,6 +11,7 @@ import { RoutinesCard } from '@/features/routines/routines-card';
 import { useTexts as useTabTexts } from '@/navigation/texts';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { confirm } from '@/ui/confirm';
 import { Column, Row } from '@/ui/layout';
 import { Scroll } from '@/ui/list';
 import { Picture } from '@/ui/picture';
@@ -27,10 +30,16 @@ export function ProfileScreen() {
   const balance = useRead('getBalance');
   const read = {
     ...points,
-    refresh: () => Promise.allSettled([points.refresh(), balance.refresh()]),
+    refresh: () => Promise.allSettled([probe(), points.refresh(), balance.refresh()]),
   };
   if (!session) return null;
   const { profile, user } = session;
+
+  async function leave() {
+    const isWaiting = pendingWrites.get().some((write) => write.contents && !write.dismissedAt);
+    const question = { title: t('unconfirmedOrder'), confirmLabel: t('signOut'), danger: true };
+    if (!isWaiting || (await confirm(question))) signOut();
+  }
 
   return (
     <Screen title={title} subtitle={coop?.name} read={read}>
@@ -54,7 +63,7 @@ export function ProfileScreen() {
           <LanguageRow choice={profile.language} />
           <AccountRow />
         </Card>
-        <Button kind="danger" icon={LogOut} label={t('signOut')} onPress={signOut} />
+        <Button kind="danger" icon={LogOut} label={t('signOut')} onPress={leave} />
       </Scroll>
     </Screen>
   );

@@ -12,6 +12,10 @@ export const { useTexts } = defineCatalog('profile', {
     language: 'Language',
     deviceLanguage: 'Same as this device',
     signOut: 'Sign out',
+    closedThen: '{{name}} is closed on {{dates}}',
+    cancelsThose: 'A basket on a closed day is cancelled, with its extras.',
+    changeAnyway: 'Change anyway',
+    unconfirmedOrder: 'An order is not confirmed. Sign out anyway?',
   },
   es: {
     pickupPoint: 'Punto de recogida',
@@ -24,6 +28,10 @@ export const { useTexts } = defineCatalog('profile', {
     language: 'Idioma',
     deviceLanguage: 'El de este dispositivo',
     signOut: 'Cerrar sesión',
+    closedThen: '{{name}} cierra el {{dates}}',
+    cancelsThose: 'La cesta de un día de cierre se cancela, con sus extras.',
+    changeAnyway: 'Cambiar igualmente',
+    unconfirmedOrder: 'Hay un pedido sin confirmar. ¿Cerrar sesión igualmente?',
   },
   fr: {
     pickupPoint: 'Point de retrait',
@@ -36,6 +44,10 @@ export const { useTexts } = defineCatalog('profile', {
     language: 'Langue',
     deviceLanguage: 'Celle de cet appareil',
     signOut: 'Se déconnecter',
+    closedThen: '{{name}} est fermé le {{dates}}',
+    cancelsThose: 'Un panier prévu un jour de fermeture est annulé, avec ses extras.',
+    changeAnyway: 'Changer quand même',
+    unconfirmedOrder: 'Une commande n’est pas confirmée. Se déconnecter quand même ?',
   },
   de: {
     pickupPoint: 'Abholstelle',
@@ -48,5 +60,9 @@ export const { useTexts } = defineCatalog('profile', {
     language: 'Sprache',
     deviceLanguage: 'Wie dieses Gerät',
     signOut: 'Abmelden',
+    closedThen: '{{name}} ist am {{dates}} geschlossen',
+    cancelsThose: 'Ein Korb an einem geschlossenen Tag entfällt, samt Extras.',
+    changeAnyway: 'Trotzdem wechseln',
+    unconfirmedOrder: 'Eine Bestellung ist nicht bestätigt. Trotzdem abmelden?',
   },
 });

@@ -1,6 +1,6 @@
 import { setProfile } from '@/data/session';
 import { useWrite } from '@/data/use-write';
-import { afterWrite } from '@/data/writes';
+import { afterWrite } from '@/data/write-effects';
 import { speak } from '@/i18n';
 
 afterWrite('updateProfile', (profile) => {

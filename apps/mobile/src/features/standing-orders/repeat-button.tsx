@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useFormats } from '@/data/use-formats';
+import { useRead } from '@/data/use-read';
 import { useWrite } from '@/data/use-write';
-import { pricesOf, toWanted, withUnits } from '@/features/pos/lines';
+import { gistOf, pricesOf, toWanted, withUnits } from '@/features/pos/lines';
 import type { Catalog } from '@/features/pos/use-catalog';
 import { Button } from '@/ui/button';
 import { Callout } from '@/ui/callout';
@@ -32,6 +33,10 @@ export function RepeatButton({ order, catalog }: { order: OrderDetail; catalog: 
   const ordered = withUnits(order.lines);
   const lines = ordered.filter((line) => catalog.find(line.product_id)).map(catalog.today);
   const gone = ordered.filter((line) => !catalog.find(line.product_id)).map(({ name }) => name);
+  const sameDays =
+    useRead('listStandingOrders').data?.items.filter((other) =>
+      other.weekdays.some((day) => weekdays.includes(day)),
+    ) ?? [];
 
   function start() {
     setOpen(false);
@@ -55,6 +60,12 @@ export function RepeatButton({ order, catalog }: { order: OrderDetail; catalog: 
         <Sheet title={t('repeatTitle')} onClose={() => setOpen(false)}>
           <WeekdayChips value={weekdays} onChange={setWeekdays} />
           {gone.length > 0 && <Callout title={t('leftOut', { names: gone.join(', ') })} />}
+          {sameDays.length > 0 && (
+            <Callout
+              title={t('inAddition')}
+              details={[...new Set(sameDays.map((other) => gistOf(other.lines)))]}
+            />
+          )}
           <Text>{t('eachTime', { total: money(linesTotal(lines)) })}</Text>
           <Text variant="detail" color="muted">
             {t('how', { hours: STANDING_LEAD_HOURS })}

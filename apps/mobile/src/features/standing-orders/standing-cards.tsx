@@ -4,9 +4,12 @@ import Pause from 'lucide-react-native/icons/pause';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useFormats } from '@/data/use-formats';
 import { useRead } from '@/data/use-read';
+import { gistOf } from '@/features/pos/lines';
 import { Card } from '@/ui/card';
 import { MenuRow } from '@/ui/menu-row';
+import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { drafts } from './drafts';
 import { useTexts } from './texts';
 
 /** When it is next placed, or why it is not. */
@@ -21,6 +24,7 @@ export function StandingCards() {
   const t = useTexts();
   const { weekday, shortWeekday } = useFormats();
   const describeNext = useDescribeNext();
+  const unsaved = drafts.useValue();
   return useRead('listStandingOrders').data?.items.map((order) => (
     <Card key={order.id} ground="paleLeaf" border="paleLeaf" style={{ paddingVertical: space.md }}>
       <MenuRow
@@ -31,6 +35,9 @@ export function StandingCards() {
         detail={describeNext(order)}
         onPress={() => router.navigate(`/standing-order/${order.id}`)}
       />
+      <Text variant="detail" color={unsaved[order.id] ? 'carrotInk' : 'muted'}>
+        {unsaved[order.id] ? t('unsaved') : gistOf(order.lines)}
+      </Text>
     </Card>
   ));
 }

@@ -1,6 +1,5 @@
 import { linesTotal } from '@food-basket/rules';
 import { useLocalSearchParams } from 'expo-router';
-import { storedState } from '@/data/stored';
 import { useFormats } from '@/data/use-formats';
 import { useRead } from '@/data/use-read';
 import { useWrite } from '@/data/use-write';
@@ -17,19 +16,15 @@ import { Empty, Loaded } from '@/ui/states';
 import { Heading, Text } from '@/ui/text';
 import { showSuccess } from '@/ui/toast';
 import { AddProduct } from './add-product';
+import { type Draft, drafts } from './drafts';
 import { useDescribeNext } from './standing-cards';
 import { StandingControls } from './standing-controls';
 import { useTexts } from './texts';
 import { WeekdayChips } from './weekday-chips';
 
-type Draft = { weekdays: number[]; lines: Line[] };
-
-/** Unsaved changes by order. They outlast leaving the screen, and a lost session. */
-const drafts = storedState<Record<string, Draft | undefined>>('standing-drafts', {});
-
 export function StandingOrderScreen() {
   const t = useTexts();
-  const { dayAndTime } = useFormats();
+  const { dayAndTime, shortDay } = useFormats();
   const describeNext = useDescribeNext();
   const { id } = useLocalSearchParams<{ id: string }>();
   const read = useRead('listStandingOrders');
@@ -49,9 +44,12 @@ export function StandingOrderScreen() {
   }
   const saving = useWrite('updateStandingOrder', {
     action: t('save'),
-    onDone() {
+    onDone({ next }) {
       leave();
-      showSuccess(t('saved'));
+      showSuccess(
+        t('saved'),
+        next ? t('appliesFrom', { day: shortDay(next.pickup_date) }) : undefined,
+      );
     },
     onRefused: ({ code }) => code === 'invalid' && t('shutDay'),
   });

@@ -29,6 +29,9 @@ export const { useTexts } = defineCatalog('standing', {
     placedStay: 'Orders that it has already placed stay.',
     confirmEnd: 'Yes, end it',
     ended: 'This standing order has ended',
+    appliesFrom: 'It applies from the pickup on {{day}}',
+    unsaved: 'Your changes are not saved',
+    inAddition: 'This comes on top of a standing order that you have',
   },
   es: {
     title: 'Pedido fijo',
@@ -58,6 +61,9 @@ export const { useTexts } = defineCatalog('standing', {
     placedStay: 'Los pedidos que ya ha realizado se mantienen.',
     confirmEnd: 'Sí, finalizar',
     ended: 'Este pedido fijo ha finalizado',
+    appliesFrom: 'Se aplica desde la recogida del {{day}}',
+    unsaved: 'Tus cambios no están guardados',
+    inAddition: 'Se suma a un pedido fijo que ya tienes',
   },
   fr: {
     title: 'Commande récurrente',
@@ -87,6 +93,9 @@ export const { useTexts } = defineCatalog('standing', {
     placedStay: 'Les commandes déjà passées sont maintenues.',
     confirmEnd: 'Oui, arrêter',
     ended: 'Cette commande récurrente est arrêtée',
+    appliesFrom: 'Elle s’applique à partir du retrait du {{day}}',
+    unsaved: 'Vos changements ne sont pas enregistrés',
+    inAddition: 'Elle s’ajoute à une commande récurrente que vous avez déjà',
   },
   de: {
     title: 'Dauerbestellung',
@@ -116,5 +125,8 @@ export const { useTexts } = defineCatalog('standing', {
     placedStay: 'Schon aufgegebene Bestellungen bleiben bestehen.',
     confirmEnd: 'Ja, beenden',
     ended: 'Diese Dauerbestellung ist beendet',
+    appliesFrom: 'Sie gilt ab der Abholung am {{day}}',
+    unsaved: 'Deine Änderungen sind nicht gespeichert',
+    inAddition: 'Sie kommt zu einer Dauerbestellung hinzu, die du schon hast',
   },
 });

@@ -37,9 +37,15 @@ export async function listPickupPoints(
     .sort(byName)
     .map((row) => {
       const point = { ...row, weekdays: JSON.parse(row.weekdays) as number[] };
-      const own = closures.filter((closure) => (closure.pickup_point_id ?? point.id) === point.id);
+      const own = closures
+        .filter((closure) => (closure.pickup_point_id ?? point.id) === point.id)
+        .map(({ from_date, to_date }) => ({ from_date, to_date }));
       const key = JSON.stringify([row.weekdays, row.lead_days, row.cutoff_time, own, wallNow]);
-      return { ...point, pickup_dates: openDates.memo(key, { context: [point, own, wallNow] }) };
+      return {
+        ...point,
+        closures: own,
+        pickup_dates: openDates.memo(key, { context: [point, own, wallNow] }),
+      };
     });
 }
 
