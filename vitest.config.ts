@@ -5,6 +5,7 @@ export default defineConfig({
     // Generous, because a slow machine must not fail a test: speed is for the benchmarks.
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    maxWorkers: '100%',
     // A zone far from any example's, so that code which leans on the host's zone fails.
     env: { TZ: 'America/Los_Angeles' },
     // Node runs the source as it does in production.

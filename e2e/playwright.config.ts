@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '../scripts/setup/chromium.ts';
 import { DESKTOP, LAN_HOST, PHONE } from './kit/devices.ts';
@@ -8,7 +9,8 @@ export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '50%',
+  // A test keeps a browser and a server busy, but also waits, so two cores still take two.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   reporter: 'list',
   // Generous, because a slow machine must not fail a test: speed is for the benchmarks.
   timeout: 180_000,
