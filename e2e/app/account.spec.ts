@@ -122,3 +122,19 @@ testWithMail(
     });
   },
 );
+
+test('a chef signs out a lost phone from another one', async ({ page, coop }) => {
+  const chef = await coop.addChef();
+  coop.passMinutes(90);
+  await signInToApp(page, chef);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await press(page, 'My account');
+  await press(page, 'Where you are signed in');
+  await expect(page.getByText(/^Since/)).toHaveText([/28 Sept?, 11:30/, /28 Sept?, 10:00/]);
+  await expectAccessible(page);
+  await screenshot(page, 'sessions');
+  await page.getByLabel('Current password').fill(PASSWORD);
+  await press(page, 'Sign out everywhere else');
+  await expect(page.getByText('Signed out everywhere else')).toBeVisible();
+  await expect(chef.call('getProfile')).rejects.toMatchObject({ code: 'unauthorized' });
+});

@@ -79,7 +79,7 @@ test('a session that ends hides the page, and keeps what was typed for the next 
   await page.getByLabel('Title').fill('Crates');
   await page.getByLabel('Message').fill('Please bring them back.');
   await expect(page.getByText('This reaches 1 person')).toBeVisible();
-  await coop.staff.call('endOtherSessions', { body: {} });
+  await coop.staff.call('endOtherSessions', { body: { current_password: coop.staff.password } });
   await press(page, 'Send notice');
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await expect(page.getByLabel('Message')).toBeHidden();

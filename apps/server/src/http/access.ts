@@ -1,7 +1,7 @@
 import { type Access, Refusal } from '@food-basket/api';
 import type { FastifyRequest } from 'fastify';
 import type { Remember } from '../db/read-cache.ts';
-import { type Caller, findCaller } from '../features/accounts/sessions.ts';
+import { type Caller, findCaller, keepAlive } from '../features/accounts/sessions.ts';
 import type { Services } from '../services.ts';
 
 declare module 'fastify' {
@@ -20,15 +20,25 @@ const ADMITS: Record<Exclude<Access, 'anyone'>, (caller: Caller) => boolean> = {
 };
 
 export async function identify(
-  { db, clock }: Services,
+  services: Services,
   request: FastifyRequest,
 ): Promise<Caller | undefined> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) return undefined;
-  const now = clock().toISOString();
-  return request.remember(`caller ${token}`, () => findCaller(db.reader, token, now), {
-    isCurrent: (caller) => caller !== undefined && now < caller.expiresAt,
-  });
+  const now = services.clock().toISOString();
+  const caller = await request.remember(
+    `caller ${token}`,
+    () => findCaller(services.db.reader, token, now),
+    {
+      isCurrent: (known) => known !== undefined && now < known.expiresAt,
+    },
+  );
+  if (!caller) return undefined;
+  // A full disk must not stop reading.
+  await keepAlive(services, caller, now).catch((err) =>
+    request.log.error({ err }, 'session not kept alive'),
+  );
+  return caller;
 }
 
 export function admit(access: Access, caller: Caller | undefined): void {

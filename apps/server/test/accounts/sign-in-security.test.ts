@@ -85,13 +85,24 @@ test('a password link does not get round the code, and the operator’s command 
   expect(await signIn(coop, undefined, 'turnips at dawn')).toHaveProperty('token');
 });
 
-test('staff see their sessions and can end the others', async ({ coop }) => {
-  const other = checkedClient(coop.url, (await signIn(coop)).token);
-  expect((await other('getSignInSecurity')).sessions).toHaveLength(2);
-  await other('endOtherSessions');
-  expect((await other('getSignInSecurity')).sessions).toMatchObject([{ is_this_one: true }]);
-  expect(await refusal(coop.staff.call('getSession'))).toMatchObject({ status: 401 });
-});
+test.for(['addStaff', 'addMember'])(
+  'people see their own sessions, and end the others with their password (%s)',
+  async (add, { coop }) => {
+    const person = await coop[add]();
+    coop.passMinutes(90);
+    const body = { email: person.email, password: PASSWORD };
+    const second = checkedClient(coop.url, (await coop.anyone('signIn', { body })).token);
+    await refusal(second('endOtherSessions', { body: { current_password: 'a wrong guess' } }));
+    expect((await second('listSessions')).items).toMatchObject([
+      { created_at_local: '2026-09-28T11:30', is_this_one: true },
+      { created_at_local: '2026-09-28T10:00', is_this_one: false },
+    ]);
+    await second('endOtherSessions', withPassword);
+    expect((await second('listSessions')).items).toMatchObject([{ is_this_one: true }]);
+    expect(await refusal(person.call('getSession'))).toMatchObject({ status: 401 });
+    expect(await coop.staff.call('getSession')).toHaveProperty('user');
+  },
+);
 
 test('staff can sign a member out everywhere, who can then sign in again', async ({ coop }) => {
   const [member, other] = [await coop.addMember(), await coop.addMember()];

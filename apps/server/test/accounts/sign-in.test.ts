@@ -19,13 +19,25 @@ test('signing in gives a session that lasts until signing out', async ({ coop })
   expect((await member.call('getSession')).user).toEqual(user);
 });
 
-test('a session expires', async ({ coop }) => {
-  const { token } = await signIn(coop, (await coop.addMember()).email);
-  coop.setClock('2027-09-28T10:00');
-  expect(await refusal(checkedClient(coop.url, token)('getSession'))).toMatchObject({
-    error: 'unauthorized',
-  });
-});
+test.for([
+  { add: 'addMember', idleDays: 60, longestDays: 180 },
+  { add: 'addStaff', idleDays: 5, longestDays: 14 },
+])(
+  'a session ends after $idleDays days without use, and after $longestDays however it is used',
+  async ({ add, idleDays, longestDays }, { coop }) => {
+    const { email } = await coop[add]();
+    const open = async () => checkedClient(coop.url, (await signIn(coop, email)).token);
+    const [daily, rare, unused] = [await open(), await open(), await open()];
+    for (let day = 1; day < longestDays; day++) {
+      coop.passMinutes(24 * 60);
+      await daily('getSession');
+      if (day % (idleDays - 1) === 0) await rare('getSession');
+      if (day === idleDays) expect((await refusal(unused('getSession'))).status).toBe(401);
+    }
+    coop.passMinutes(24 * 60);
+    expect((await refusal(daily('getSession'))).status).toBe(401);
+  },
+);
 
 test('staff are accounts without a profile', async ({ coop }) => {
   expect(await signIn(coop, coop.staff.email)).toMatchObject({

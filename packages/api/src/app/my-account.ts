@@ -1,10 +1,22 @@
 import Joi from 'joi';
 import { defineEndpoints } from '../endpoint.ts';
 import { email, newPassword } from '../fields.ts';
-import { anyText, flag, nothing, nullable, object, text, typed } from '../schema.ts';
+import {
+  anyText,
+  flag,
+  instant,
+  listOf,
+  nothing,
+  nullable,
+  object,
+  text,
+  typed,
+  wallTime,
+} from '../schema.ts';
 import { signedIn } from './accounts.ts';
 
-export const currentPassword = typed<string>(Joi.string().max(256));
+const currentPassword = typed<string>(Joi.string().max(256));
+export const withPassword = object({ current_password: currentPassword });
 const secret = text(100);
 
 const linkOwner = object({
@@ -56,6 +68,29 @@ export const myAccountEndpoints = defineEndpoints({
     answer: nothing,
     secret: true,
   },
+  listSessions: {
+    method: 'GET',
+    path: '/auth/sessions',
+    access: 'signed-in',
+    summary: 'The caller’s sessions, newest first',
+    answer: listOf(
+      object({
+        created_at: instant,
+        created_at_local: wallTime,
+        expires_at: instant,
+        is_this_one: flag,
+      }),
+    ),
+  },
+  endOtherSessions: {
+    method: 'POST',
+    path: '/auth/end-other-sessions',
+    access: 'signed-in',
+    summary: 'Sign out everywhere else',
+    body: withPassword,
+    answer: nothing,
+    secret: true,
+  },
   getMailChoices: {
     method: 'GET',
     path: '/account/mail',
@@ -83,7 +118,7 @@ export const myAccountEndpoints = defineEndpoints({
     path: '/account/delete',
     access: 'profile',
     summary: 'Delete the caller’s personal details for good; statements and totals stay',
-    body: object({ current_password: currentPassword }),
+    body: withPassword,
     answer: nothing,
     secret: true,
   },

@@ -1,27 +1,14 @@
-import { currentPassword } from '../app/my-account.ts';
+import { withPassword } from '../app/my-account.ts';
 import { defineEndpoints } from '../endpoint.ts';
-import { anyText, array, flag, instant, nothing, object, text } from '../schema.ts';
-
-const withPassword = object({ current_password: currentPassword });
+import { anyText, flag, nothing, object, text } from '../schema.ts';
 
 export const signInSecurityEndpoints = defineEndpoints({
   getSignInSecurity: {
     method: 'GET',
     path: '/staff/sign-in',
     access: 'staff',
-    summary: 'Whether the caller signs in with two steps, and their sessions, newest first',
-    answer: object({
-      two_step: flag,
-      sessions: array(object({ created_at: instant, expires_at: instant, is_this_one: flag })),
-    }),
-  },
-  endOtherSessions: {
-    method: 'POST',
-    path: '/staff/sign-in/end-others',
-    access: 'staff',
-    summary: 'Sign out everywhere else',
-    body: nothing,
-    answer: nothing,
+    summary: 'Whether the caller signs in with two steps',
+    answer: object({ two_step: flag }),
   },
   startTwoStep: {
     method: 'POST',

@@ -62,7 +62,6 @@ export const DEEDS: Record<Audited, string> = {
   startTwoStep: 'Began setting up two-step sign-in',
   confirmTwoStep: 'Turned on two-step sign-in',
   stopTwoStep: 'Turned off two-step sign-in',
-  endOtherSessions: 'Signed out elsewhere',
   createNotice: 'Sent a notice',
   withdrawNotice: 'Withdrew a notice',
   sendTestMail: 'Sent a test e-mail',

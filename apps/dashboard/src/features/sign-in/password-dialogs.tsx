@@ -29,7 +29,9 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }) {
   );
 }
 
-interface Props<Name extends 'startTwoStep' | 'stopTwoStep'> {
+type GuardedWrite = 'startTwoStep' | 'stopTwoStep' | 'endOtherSessions';
+
+interface Props<Name extends GuardedWrite> {
   write: Name;
   title: string;
   action: string;
@@ -38,7 +40,7 @@ interface Props<Name extends 'startTwoStep' | 'stopTwoStep'> {
 }
 
 /** Asks for the password again, so that an unattended screen is not enough. */
-export function ConfirmPasswordDialog<Name extends 'startTwoStep' | 'stopTwoStep'>({
+export function ConfirmPasswordDialog<Name extends GuardedWrite>({
   write,
   onSaved,
   ...dialog

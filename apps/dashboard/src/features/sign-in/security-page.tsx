@@ -2,7 +2,6 @@ import { Badge, Button, Group, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useFormat } from '../../data/coop.tsx';
 import { useRead } from '../../data/use-read.ts';
-import { useWrite } from '../../data/use-write.ts';
 import { Page } from '../../ui/page.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Loaded } from '../../ui/states.tsx';
@@ -12,8 +11,8 @@ import { TwoStepDialog } from './two-step-dialog.tsx';
 export default function SecurityPage() {
   const format = useFormat();
   const security = useRead('getSignInSecurity', {});
-  const endOthers = useWrite('endOtherSessions', { done: 'Signed out everywhere else' });
-  const [dialog, setDialog] = useState<'password' | 'on' | 'off'>();
+  const sessions = useRead('listSessions', {}).data?.items ?? [];
+  const [dialog, setDialog] = useState<'password' | 'on' | 'off' | 'others'>();
   const close = () => setDialog(undefined);
   return (
     <Page
@@ -27,7 +26,7 @@ export default function SecurityPage() {
       }
     >
       <Loaded query={security}>
-        {({ two_step, sessions }) => (
+        {({ two_step }) => (
           <>
             <Section
               title="Two-step sign-in"
@@ -49,8 +48,7 @@ export default function SecurityPage() {
                 <Button
                   variant="default"
                   disabled={sessions.length < 2}
-                  loading={endOthers.pending}
-                  onClick={() => endOthers.run({})}
+                  onClick={() => setDialog('others')}
                 >
                   Sign out everywhere else
                 </Button>
@@ -73,6 +71,15 @@ export default function SecurityPage() {
           write="stopTwoStep"
           title="Turn off two-step sign-in"
           action="Turn off"
+          onSaved={close}
+          onClose={close}
+        />
+      )}
+      {dialog === 'others' && (
+        <ConfirmPasswordDialog
+          write="endOtherSessions"
+          title="Sign out everywhere else"
+          action="Sign out"
           onSaved={close}
           onClose={close}
         />

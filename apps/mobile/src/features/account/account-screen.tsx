@@ -1,4 +1,5 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { call, useOffline } from '@/data/call';
@@ -17,6 +18,7 @@ import { Text } from '@/ui/text';
 import { showSuccess } from '@/ui/toast';
 import { DeleteSheet } from './delete-sheet';
 import { DownloadRow } from './download-row';
+import { SessionsSheet } from './sessions-sheet';
 import { useTexts } from './texts';
 
 export function AccountScreen() {
@@ -26,7 +28,7 @@ export function AccountScreen() {
   const sendsMail = useRead('getCoop').data?.sends_mail;
   const choices = useRead('getMailChoices');
   const update = useWrite('updateMailChoices', { action: t('mailNotices') });
-  const [sheet, setSheet] = useState<'password' | 'delete'>();
+  const [sheet, setSheet] = useState<'password' | 'sessions' | 'delete'>();
   const close = () => setSheet(undefined);
   if (!session) return null;
 
@@ -60,6 +62,9 @@ export function AccountScreen() {
             detail={t('changePasswordDetail')}
             onPress={() => setSheet('password')}
           />
+          {!offline && (
+            <MenuRow icon={Smartphone} label={t('sessions')} onPress={() => setSheet('sessions')} />
+          )}
           <DownloadRow />
         </Card>
         <Button
@@ -79,6 +84,7 @@ export function AccountScreen() {
           />
         </Sheet>
       )}
+      {sheet === 'sessions' && <SessionsSheet onClose={close} />}
       {sheet === 'delete' && <DeleteSheet profile={session.profile} onClose={close} />}
     </Screen>
   );

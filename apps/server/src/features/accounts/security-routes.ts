@@ -1,3 +1,4 @@
+import { wholeList } from '../../db/paging.ts';
 import type { Routes } from '../../http/handler.ts';
 import { endOtherSessions, listSessions } from './sessions.ts';
 import { confirmPassword } from './sign-in.ts';
@@ -6,12 +7,18 @@ import { confirmTwoStep, hasTwoStep, startTwoStep, stopTwoStep } from './two-ste
 export const securityRoutes = {
   getSignInSecurity: async (context, { caller }) => ({
     two_step: await hasTwoStep(context, caller.user.id),
-    sessions: await listSessions(context, caller),
   }),
 
-  async endOtherSessions(context, { caller }) {
-    await endOtherSessions(context, caller.user.id, caller.tokenHash);
-    return {};
+  listSessions: async (context, { caller }) => wholeList(await listSessions(context, caller)),
+
+  endOtherSessions: {
+    async direct(call) {
+      await confirmPassword(call);
+      return call.write(async (context) => {
+        await endOtherSessions(context, call.caller.user.id, call.caller.tokenHash);
+        return {};
+      });
+    },
   },
 
   startTwoStep: {

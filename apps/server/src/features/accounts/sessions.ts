@@ -1,15 +1,24 @@
 import type { Session, SignedIn } from '@food-basket/api';
-import type { Context } from '../../context.ts';
+import { type Context, write } from '../../context.ts';
 import type { Sql } from '../../db/database.ts';
 import { prepared } from '../../db/prepared.ts';
-import { addTime, DAY_MS } from '../../time.ts';
+import type { Services } from '../../services.ts';
+import { DAY_MS, toWallTime } from '../../time.ts';
 import { digest, newSecret } from './secrets.ts';
 
 /** A member signs in twice a year. Staff can do more harm, often on a shared machine. */
-const SESSION_DAYS = { app: 180, staff: 14 };
+const SESSION_DAYS = { app: { idle: 60, longest: 180 }, staff: { idle: 5, longest: 14 } };
+
+function endIfUnused(isStaff: boolean, startedAt: string, now: string) {
+  const { idle, longest } = SESSION_DAYS[isStaff ? 'staff' : 'app'];
+  return new Date(
+    Math.min(Date.parse(now) + idle * DAY_MS, Date.parse(startedAt) + longest * DAY_MS),
+  );
+}
 
 export interface Caller extends Session {
   tokenHash: string;
+  startedAt: string;
   expiresAt: string;
 }
 
@@ -18,7 +27,7 @@ const selectCaller = prepared((tx, { tokenHash, now }: { tokenHash: string; now:
     .selectFrom('session')
     .innerJoin('account', 'account.id', 'session.account_id')
     .leftJoin('profile', 'profile.id', 'account.id')
-    .select(['account.id', 'email', 'is_staff', 'expires_at'])
+    .select(['account.id', 'email', 'is_staff', 'session.created_at', 'expires_at'])
     .select(['role', 'display_name', 'pickup_point_id', 'push_token', 'language'])
     .where('token_hash', '=', tokenHash)
     .where('expires_at', '>', now)
@@ -38,7 +47,8 @@ export async function findCaller(tx: Sql, token: string, now: string): Promise<C
     push_token,
     language,
   };
-  return { tokenHash, expiresAt: row.expires_at, user: { id, email, is_staff }, profile };
+  const user = { id, email, is_staff };
+  return { tokenHash, startedAt: row.created_at, expiresAt: row.expires_at, user, profile };
 }
 
 export async function startSession(
@@ -46,7 +56,7 @@ export async function startSession(
   account: { id: string; is_staff: boolean },
 ): Promise<SignedIn> {
   const token = newSecret();
-  const expires_at = addTime(now, SESSION_DAYS[account.is_staff ? 'staff' : 'app'] * DAY_MS);
+  const expires_at = endIfUnused(account.is_staff, now, now).toISOString();
   await tx
     .insertInto('session')
     .values({ token_hash: digest(token), account_id: account.id, created_at: now, expires_at })
@@ -54,6 +64,23 @@ export async function startSession(
   const caller = await findCaller(tx, token, now);
   if (!caller) throw new Error('A deactivated account cannot have a session');
   return { token, user: caller.user, profile: caller.profile };
+}
+
+/** Use puts off a session's end, in steps of a day or more, so that hardly any read writes. */
+export async function keepAlive(services: Services, caller: Caller, now: string): Promise<void> {
+  const end = endIfUnused(caller.user.is_staff, caller.startedAt, now);
+  if (end.getTime() - Date.parse(caller.expiresAt) < DAY_MS) return;
+  const expires_at = end.toISOString();
+  await write(
+    services,
+    ({ tx }) =>
+      tx
+        .updateTable('session')
+        .set({ expires_at })
+        .where('token_hash', '=', caller.tokenHash)
+        .execute(),
+    { personId: caller.user.id },
+  );
 }
 
 export async function endSession({ tx }: Context, caller: Caller): Promise<void> {
@@ -68,7 +95,7 @@ export async function endOtherSessions({ tx }: Context, accountId: string, keptH
     .execute();
 }
 
-export async function listSessions({ tx, now }: Context, caller: Caller) {
+export async function listSessions({ tx, now, settings }: Context, caller: Caller) {
   const sessions = await tx
     .selectFrom('session')
     .select(['token_hash', 'created_at', 'expires_at'])
@@ -78,6 +105,7 @@ export async function listSessions({ tx, now }: Context, caller: Caller) {
     .execute();
   return sessions.map(({ token_hash, ...times }) => ({
     ...times,
+    created_at_local: toWallTime(times.created_at, settings.time_zone),
     is_this_one: token_hash === caller.tokenHash,
   }));
 }
