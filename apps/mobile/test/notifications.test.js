@@ -1,5 +1,6 @@
 import {
   fireEvent,
+  holdAnswer,
   launch,
   openTab,
   phone,
@@ -44,6 +45,31 @@ test('a new notice raises one notification, which leads to the top of the list; 
   expect(phone.shown).toMatchObject([
     { content: { title: 'Plums are in', body: 'From the co-op' } },
   ]);
+});
+
+test('a poll that is answered late does not make a notice unread again', async () => {
+  const coop = await startCoop();
+  const member = await coop.addMember();
+  await post(coop, 'Plums are in');
+  await signIn(coop, member);
+  await openTab('Notices');
+  await seeUnread(1);
+
+  await post(coop, 'Pears are in');
+  // Resuming asks twice: for the screen and for the poll.
+  const releases = [holdAnswer('GET /notices'), holdAnswer('GET /notices')];
+  await resume();
+  await Promise.all(releases.map(({ answered }) => answered));
+  await fireEvent.press(await see('Plums are in'));
+  await press('Close');
+  await see('Pears are in');
+  await seeUnread(1);
+
+  setOnline(false);
+  for (const release of releases) release();
+  await waitFor(() => expect(phone.shown).toHaveLength(1));
+  await launch();
+  await seeUnread(1);
 });
 
 test('when permission is refused, notices are listed, nothing rings and Profile says so', async () => {

@@ -55,13 +55,23 @@ function keep(path: string, answer: unknown) {
   }
 }
 
+const turns = new Map<string, number>();
+
+/** Answers can overtake each other, so only a path's latest read or write may set what is kept. */
+function takeTurn(path: string) {
+  const turn = (turns.get(path) ?? 0) + 1;
+  turns.set(path, turn);
+  return () => turns.get(path) === turn;
+}
+
 export async function fetchAndKeep(name: ReadName, request?: AnyRequest) {
   const path = readPath(name, request);
+  const isLatest = takeTurn(path);
   try {
     const answer = await callByName(name, request);
     // An unchanged answer stays the same object, so that nothing is drawn again.
     const known = memory.get(cacheKey(path) ?? '')?.data;
-    keep(path, answer);
+    if (isLatest()) keep(path, answer);
     return JSON.stringify(known) === JSON.stringify(answer) ? known : answer;
   } catch (error) {
     if (isRefusal(error, 'not_found')) accountStorage.remove(path);
@@ -81,8 +91,17 @@ export function updateCached<Name extends ReadName>(
   const key = cacheKey(path);
   const answer = key && update(memory.get(key)?.data);
   if (!answer) return;
+  takeTurn(path);
   keep(path, answer);
   mutate(key, answer, { revalidate: false });
+}
+
+/** Reads for no screen in particular. Screens get the answer unless a newer one was asked for. */
+export async function poll<Name extends ReadName>(name: Name) {
+  const isLatest = takeTurn(readPath(name));
+  const answer = (await callByName(name)) as AnswerOf<AppEndpoints[Name]>;
+  if (isLatest()) updateCached(name, {} as RequestOf<AppEndpoints[Name]>, () => answer);
+  return answer;
 }
 
 /** Reads again whatever is on a screen. */

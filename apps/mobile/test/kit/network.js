@@ -48,11 +48,18 @@ export function loseAnswer(line) {
   phone.faults.push({ line, handle });
 }
 
-/** The answer to the next such request waits until the returned function is called. */
+/**
+ * The answer to the next such request waits until the returned function is called.
+ * Its `answered` says when the server has given that answer.
+ */
 export function holdAnswer(line) {
-  const { promise, resolve } = Promise.withResolvers();
-  phone.faults.push({ line, handle: (send) => send().finally(() => promise) });
-  return resolve;
+  const [given, released] = [Promise.withResolvers(), Promise.withResolvers()];
+  function hold() {
+    given.resolve();
+    return released.promise;
+  }
+  phone.faults.push({ line, handle: (send) => send().finally(hold) });
+  return Object.assign(() => released.resolve(), { answered: given.promise });
 }
 
 /** Changes the world at the moment of the next such request, so that no read meets it first. */

@@ -1,6 +1,5 @@
 import type { Notice } from '@food-basket/api';
-import { updateCached } from '@/data/cache';
-import { call } from '@/data/call';
+import { poll } from '@/data/cache';
 import { currentSession } from '@/data/session';
 import { accountStorage } from '@/data/stored';
 import { onResume } from '@/device/app-events';
@@ -29,8 +28,7 @@ function takeNew(notices: Notice[]): Notice[] {
 export async function pollNotices() {
   try {
     const permission = await notifications.getPermission();
-    const page = await call('listNotices');
-    updateCached('listNotices', {}, () => page);
+    const page = await poll('listNotices');
     const path = currentSession()?.profile.role === 'trade' ? '/notifications' : '/notices';
     for (const notice of takeNew(page.items).reverse()) {
       subscription?.onNotice(notice);
