@@ -6,6 +6,8 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     maxWorkers: '100%',
+    // Each test has its own server and data, so files can share a process and load the code once.
+    isolate: false,
     // A zone far from any example's, so that code which leans on the host's zone fails.
     env: { TZ: 'America/Los_Angeles' },
     // Node runs the source as it does in production.

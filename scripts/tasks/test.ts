@@ -17,7 +17,7 @@ const parts: Record<string, (args: string[]) => Promise<void>> = {
 
   server: (args) => runTool('vitest', ['run', ...args], { env: { TEST_POSTGRES_URL: undefined } }),
 
-  native: () => runWorkspace('apps/mobile', 'test:native'),
+  native: (args) => runTool('jest', args, { cwd: 'apps/mobile' }),
 
   async browser(args) {
     await Promise.all([ensureChromium(), ensureWebApps()]);
@@ -52,6 +52,8 @@ const everyday = ['lint', 'types', 'server', 'native', 'browser'];
 
 /** `npm test` runs the everyday parts; `npm test -- PART ARGS` runs one. */
 export default async function test([only, ...args]: string[]) {
+  // The tests start hundreds of processes and threads on the same code.
+  process.env.NODE_COMPILE_CACHE ??= join(root, '.cache/compiled');
   for (const name of only ? [only] : everyday) {
     const part = parts[name];
     if (!part) throw new TaskFailure(`Name a part: ${Object.keys(parts).join(', ')}.`);

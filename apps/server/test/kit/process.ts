@@ -19,7 +19,7 @@ export function scratchFolder() {
 /** The command in a process of its own, which inherits none of this one's settings. */
 function start(args, env) {
   const child = spawn(process.execPath, [MAIN, ...args], {
-    env: { NODE_COMPILE_CACHE: join(tmpdir(), 'food-basket-compiled'), ...env },
+    env: { NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE, ...env },
   });
   const output = { stdout: '', stderr: '' };
   for (const name of ['stdout', 'stderr']) {

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { parseEnv } from 'node:util';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { condaPrograms } from '../../../../scripts/launcher/conda.js';
 import { findOnPath } from '../../../../scripts/setup/commands.ts';
 import { freePort } from '../../../../scripts/setup/postgres.ts';
 import { startCoop } from '../kit/index.ts';
@@ -14,6 +15,11 @@ import { scratchFolder } from '../kit/process.ts';
 const deployed = (name) =>
   readFileSync(new URL(`../../../../deploy/${name}`, import.meta.url), 'utf8');
 const DOMAIN = 'baskets.example.org';
+
+function findCaddy() {
+  const folder = findOnPath('caddy') ? undefined : condaPrograms('caddy');
+  return folder ? join(folder, 'caddy') : findOnPath('caddy');
+}
 
 /** The shipped Caddyfile, on loopback and with a certificate from Caddy's own authority. */
 async function startCaddy(upstream) {
@@ -27,7 +33,7 @@ async function startCaddy(upstream) {
     https_port ${port}\n}\n`;
   const file = join(folder, 'Caddyfile');
   writeFileSync(file, options + deployed('Caddyfile').replace('127.0.0.1:4000', upstream));
-  const caddy = spawn(findOnPath('caddy'), ['run', '--config', file], {
+  const caddy = spawn(findCaddy(), ['run', '--config', file], {
     env: { HOME: folder },
     stdio: 'ignore',
   });
@@ -50,7 +56,7 @@ async function startCaddy(upstream) {
   };
 }
 
-test.runIf(findOnPath('caddy') && process.platform === 'linux')(
+test.runIf(process.platform === 'linux' && findCaddy())(
   'the shipped Caddyfile and settings give HTTPS, and each caller’s own address',
   async () => {
     const coop = await startCoop({ env: parseEnv(deployed('food-basket.env')) });
