@@ -40,7 +40,16 @@ test('another program’s list is matched and imported, and its exports import u
     Stock: 'Vorrat',
   };
   const field = (name) => page.getByRole('combobox', { name, exact: true });
+  const matched = Promise.withResolvers();
+  let previews = 0;
+  await page.route('**/imports/preview?*', (route) => {
+    previews += 1;
+    return matched.promise.then(() => route.continue());
+  });
   for (const [name, header] of Object.entries(headers)) await field(name).selectOption(header);
+  matched.resolve();
+  await expect(previewRow(page, 'Lamb, whole')).toContainText('1180.50');
+  expect(previews, 'choices made during a preview are checked together').toBe(2);
   await field('Origin').selectOption({ label: 'One value…' });
   await page.getByLabel('Origin in every row').fill('=Farm');
   await expect(previewRow(page, 'Lamb, whole')).toContainText(/1180\.50.*=Farm/);

@@ -54,8 +54,9 @@ function Findings({ preview }: { preview: ImportPreview }) {
 
 export function Review({ kind, source, onCancel, onImported }: Props) {
   const [choices, setChoices] = useState<Choices>({});
+  const [asked, setAsked] = useState(choices);
   const [failure, setFailure] = useState('');
-  const query = { kind, ...choices };
+  const query = { kind, ...asked };
   // Never read again unasked: the import is held to what the person saw.
   const {
     data: preview,
@@ -67,6 +68,8 @@ export function Review({ kind, source, onCancel, onImported }: Props) {
     () => call('previewImport', { query, body: source.bytes }),
     { keepPreviousData: true, shouldRetryOnError: false },
   );
+  // The server reads the file for each preview, so choices made meanwhile wait and go together.
+  if (!isValidating && asked !== choices) setAsked(choices);
   const { earlier, remember } = useEarlierChoices(kind, preview);
   const { send, pending } = useWrite('applyImport', { refresh: false });
 
