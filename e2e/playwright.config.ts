@@ -1,9 +1,15 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from '../scripts/setup/chromium.ts';
+import { findChromium, findHeadlessShell } from '../scripts/setup/chromium.ts';
 import { DESKTOP, LAN_HOST, PHONE } from './kit/devices.ts';
 
-const executablePath = findChromium();
+const launching = (executablePath) => ({
+  ...(executablePath && { executablePath }),
+  args: [
+    '--disable-quic',
+    `--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost`,
+  ],
+});
 
 export default defineConfig({
   outputDir: '../test-results',
@@ -21,16 +27,18 @@ export default defineConfig({
     // Far from the co-op's, so that a screen which leans on the device's zone fails.
     timezoneId: 'America/Los_Angeles',
     screenshot: 'only-on-failure',
-    launchOptions: {
-      ...(executablePath && { executablePath }),
-      args: [
-        '--disable-quic',
-        `--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost`,
-      ],
-    },
+    launchOptions: launching(findHeadlessShell()),
   },
+  // Node runs the source as it does in production.
+  build: { external: ['**/apps/server/**', '**/packages/**'] },
   projects: [
-    { name: 'phone', testDir: 'app', use: PHONE },
     { name: 'desktop', testDir: 'dashboard', use: DESKTOP },
+    { name: 'phone', testDir: 'app', grepInvert: /@notifications/, use: PHONE },
+    {
+      name: 'notifications',
+      testDir: 'app',
+      grep: /@notifications/,
+      use: { ...PHONE, channel: 'chromium', launchOptions: launching(findChromium()) },
+    },
   ],
 });

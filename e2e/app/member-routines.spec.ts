@@ -113,7 +113,7 @@ test('one basket goes to another pickup point, and the calendar link shows it un
   expect((await fetch(link)).status).toBe(404);
 });
 
-test('reminders ring at the co-op’s hour after the clock change, and missed ones stay silent', async ({
+test('reminders ring at the co-op’s hour after the clock change, and missed ones stay silent @notifications', async ({
   page,
   coop,
 }) => {

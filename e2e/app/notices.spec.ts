@@ -4,7 +4,7 @@ import { button, openTab, shown, watchNotifications } from './member-steps.ts';
 const post = (coop, audience, title) =>
   coop.staff.call('createNotice', { body: { audience, title, body: 'From the co-op' } });
 
-test('a new notice raises one notification, tops the list and is read once opened; old ones raise none', async ({
+test('a new notice raises one notification, tops the list and is read once opened; old ones raise none @notifications', async ({
   page,
   coop,
 }) => {
@@ -36,7 +36,7 @@ test('a new notice raises one notification, tops the list and is read once opene
   expect(await raised()).toHaveLength(1);
 });
 
-test('without permission, a chef’s notification still appears in the list', async ({
+test('without permission, a chef’s notification still appears in the list @notifications', async ({
   page,
   coop,
 }) => {

@@ -10,7 +10,11 @@ export function findChromium() {
   ].find((path) => path && existsSync(path));
 }
 
+/** Chromium with no window, which is much quicker to test in but has no notifications. */
+export const findHeadlessShell = () =>
+  (!process.env.CHROMIUM_PATH && findOnPath('chromium-headless-shell')) || findChromium();
+
 export async function ensureChromium() {
-  if (findChromium() || (await installFromDebian('chromium'))) return;
+  if (findChromium() || (await installFromDebian('chromium', 'chromium-headless-shell'))) return;
   await runTool('playwright', ['install', 'chromium'], { isSetup: true });
 }
