@@ -107,6 +107,7 @@ test('pulling Orders down shows that the co-op has voided one, and scrolling rea
   }
   await signInToApp(page, chef);
   await page.goto('/app/orders', { waitUntil: 'networkidle' });
+  await see('Placed');
   await coop.staff.call('voidOrder', { params: (await chef.call('listOrders')).items[0] });
 
   const finger = await context.newCDPSession(page);

@@ -22,19 +22,21 @@ export function RefreshControl({
       currentTarget.contains(target as Node) && !currentTarget.lastElementChild?.scrollTop;
     startY.current = atTop ? touches[0]?.clientY : undefined;
   };
-  const move = ({ touches }: TouchEvent) => {
-    if (startY.current === undefined || !touches[0]) return;
-    setPull(Math.min(pullToRefresh, Math.max(0, (touches[0].clientY - startY.current - 16) / 2)));
+  const pullOf = ({ changedTouches }: TouchEvent) => {
+    const y = changedTouches[0]?.clientY;
+    if (startY.current === undefined || y === undefined) return 0;
+    return Math.min(pullToRefresh, Math.max(0, (y - startY.current - 16) / 2));
   };
-  const end = () => {
-    if (pull === pullToRefresh) onRefresh?.();
+  const end = (event: TouchEvent) => {
+    // On a busy phone the finger lifts before its last move is drawn, so `pull` lags behind.
+    if (pullOf(event) === pullToRefresh) onRefresh?.();
     setPull(0);
   };
 
   return (
     <div
       onTouchStart={start}
-      onTouchMove={move}
+      onTouchMove={(event) => setPull(pullOf(event))}
       onTouchEnd={end}
       onTouchCancel={() => setPull(0)}
       style={{ display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 }}
