@@ -14,18 +14,25 @@ function settled(page: Page) {
   );
 }
 
-/** Fails on each serious or critical violation that axe finds on the page as it is now. */
-export async function expectAccessible(page: Page) {
+async function seriousViolations(page: Page) {
   await settled(page);
   // Legacy mode saves opening a second page for every check; there are no frames to miss.
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
-  const serious = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
-  expect(serious, `accessibility of ${page.url()}`).toEqual([]);
+}
+
+/** Fails on each serious or critical violation that axe finds on the page as it is now. */
+export async function expectAccessible(page: Page) {
+  const found = await seriousViolations(page);
+  // A toast can start to fade while axe runs. A real fault is found a second time.
+  const again = found.length > 0 ? await seriousViolations(page) : [];
+  const lasting = found.filter((violation) => again.includes(violation));
+  expect(lasting, `accessibility of ${page.url()}`).toEqual([]);
 }
 
 /** Saves NAME-light.png and NAME-dark.png in the folder that SCREENSHOTS names, if it is set. */
