@@ -10,9 +10,9 @@ const parts: Record<string, (args: string[]) => Promise<void>> = {
   lint: () => runTool('biome', ['check', '--error-on-warnings']),
 
   async types() {
-    for (const project of globSync('{*,apps/*}/tsconfig.json', { cwd: root })) {
-      await runTool('tsc', ['--project', project]);
-    }
+    // Several checkers in one project would each work out the same endpoint types.
+    const check = (project: string) => runTool('tsc', ['--checkers', '1', '--project', project]);
+    await Promise.all(globSync('{*,apps/*}/tsconfig.json', { cwd: root }).map(check));
   },
 
   server: (args) => runTool('vitest', ['run', ...args], { env: { TEST_POSTGRES_URL: undefined } }),
