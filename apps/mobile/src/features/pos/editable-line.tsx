@@ -1,5 +1,5 @@
 import { MAX_UNITS } from '@food-basket/rules';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useFormats } from '@/data/use-formats';
 import { showOutOfStock } from '@/features/products/warnings';
 import { Stepper } from '@/ui/stepper';
@@ -47,6 +47,7 @@ export function EditableLine({
 }: Props) {
   const { money, pricePer } = useFormats();
   const [noting, setNoting] = useState(false);
+  const openNote = useCallback(() => disabled || setNoting(true), [disabled]);
   const product = catalog.find(line.product_id);
   const price = pricePer(line.unit_price_cents, line.unit);
 
@@ -65,7 +66,7 @@ export function EditableLine({
         note={line.note}
         warning={stockWarning(catalog, line)}
         dimmed={!product?.stock}
-        onPress={() => disabled || setNoting(true)}
+        onPress={openNote}
         end={
           <Stepper
             name={line.name}

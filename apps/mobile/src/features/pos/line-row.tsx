@@ -1,6 +1,6 @@
 import type { Allergen } from '@food-basket/rules';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Allergens } from '@/features/products/product-facts';
 import { Icon } from '@/ui/icon';
@@ -12,33 +12,26 @@ import { pressedLook, space, touchTarget, useNarrow } from '@/ui/theme';
 /** Where a row's text begins, after its picture. */
 export const TEXT_INSET = 64;
 
-type Props = {
+type AboutProps = {
   name: string;
   picture: string | null;
   detail: string;
   allergens?: Allergen[];
-  note: string | null;
   warning?: string;
   dimmed?: boolean;
   onPress?: () => void;
-  /** The stepper, or the line's total. */
-  end: ReactNode;
-  children?: ReactNode;
 };
 
-/** How a product looks wherever a chef meets it. */
-export function LineRow({
+// Apart from the rest of the row, so that a press on plus does not draw it again.
+const About = memo(function About({
   name,
   picture,
   detail,
   allergens,
-  note,
   warning,
   dimmed,
   onPress,
-  end,
-  children,
-}: Props) {
+}: AboutProps) {
   const narrow = useNarrow();
   const about = (
     <Row gap="md" style={{ minHeight: touchTarget }}>
@@ -63,20 +56,32 @@ export function LineRow({
       </Column>
     </Row>
   );
+  if (!onPress) return <Column grow>{about}</Column>;
   return (
-    <Column gap="sm" testID={`line-${name}`} style={{ paddingVertical: space.sm }}>
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [growing, pressed && pressedLook]}
+    >
+      {about}
+    </Pressable>
+  );
+});
+
+type Props = AboutProps & {
+  note: string | null;
+  /** The stepper, or the line's total. */
+  end: ReactNode;
+  children?: ReactNode;
+};
+
+/** How a product looks wherever a chef meets it. */
+export function LineRow({ note, end, children, ...about }: Props) {
+  const narrow = useNarrow();
+  return (
+    <Column gap="sm" testID={`line-${about.name}`} style={{ paddingVertical: space.sm }}>
       <Row stack>
-        {onPress ? (
-          <Pressable
-            role="button"
-            onPress={onPress}
-            style={({ pressed }) => [growing, pressed && pressedLook]}
-          >
-            {about}
-          </Pressable>
-        ) : (
-          <Column grow>{about}</Column>
-        )}
+        <About {...about} />
         {end}
       </Row>
       {note && (

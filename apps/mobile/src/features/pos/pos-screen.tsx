@@ -36,17 +36,23 @@ export function PosScreen() {
   );
 }
 
-function AcceptBar({ catalog, saved }: { catalog: Catalog; saved: Saved }) {
+type BarProps = { catalog: Catalog; saved: Saved };
+
+function SelectionTotal({ catalog, saved }: BarProps) {
+  return <RunningTotal lines={withUnits(useSelection(saved).lines).map(catalog.today)} />;
+}
+
+function AcceptBar({ catalog, saved }: BarProps) {
   const t = useTexts();
-  const lines = withUnits(useSelection(saved).lines).map(catalog.today);
+  const isEmpty = edits.usePart((edited) => withUnits((edited ?? saved).lines).length === 0);
   return (
     <Row wrap gap="sm">
-      <RunningTotal lines={lines} />
+      <SelectionTotal catalog={catalog} saved={saved} />
       <Button
         grow
         icon={ArrowRight}
         label={t('accept')}
-        disabled={lines.length === 0}
+        disabled={isEmpty}
         onPress={() => router.navigate('/summary')}
       />
     </Row>
