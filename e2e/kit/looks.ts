@@ -16,8 +16,10 @@ function settled(page: Page) {
 
 async function seriousViolations(page: Page) {
   await settled(page);
+  // Loading axe again takes as long as running it.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   // Legacy mode saves opening a second page for every check; there are no frames to miss.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
