@@ -31,9 +31,11 @@ async function seriousViolations(page: Page) {
 /** Fails on each serious or critical violation that axe finds on the page as it is now. */
 export async function expectAccessible(page: Page) {
   const found = await seriousViolations(page);
-  // A toast can start to fade while axe runs. A real fault is found a second time.
+  // A toast can start to fade while axe runs. Contrast that is really poor is found twice.
   const again = found.length > 0 ? await seriousViolations(page) : [];
-  const lasting = found.filter((violation) => again.includes(violation));
+  const lasting = found.filter(
+    (violation) => !violation.startsWith('color-contrast:') || again.includes(violation),
+  );
   expect(lasting, `accessibility of ${page.url()}`).toEqual([]);
 }
 
