@@ -1,4 +1,5 @@
 import { networkInterfaces } from 'node:os';
+import { setTimeout as sleep } from 'node:timers/promises';
 import QRCode from 'qrcode';
 import { runTool, TaskFailure } from '../setup/commands.ts';
 import cli from './cli.ts';
@@ -11,12 +12,22 @@ function localAddress() {
   return found.address;
 }
 
+/** The demo runs until it is stopped, so this asks it. False if it ended without ever answering. */
+async function comesUp(demo: Promise<void>, port: string) {
+  const ended = demo.then(() => true);
+  while (!(await Promise.race([ended, sleep(200, false)]))) {
+    const health = await fetch(`http://127.0.0.1:${port}/health`).catch(() => undefined);
+    if (health?.ok) return true;
+  }
+  return false;
+}
+
 /** The demo on the local network, and Expo's dev server for a native client that talks to it. */
 export default async function phone(args: string[]) {
-  const url = `http://${localAddress()}:${process.env.PORT ?? 4000}`;
+  const port = process.env.PORT || '4000';
+  const url = `http://${localAddress()}:${port}`;
   Object.assign(process.env, { HOST: '0.0.0.0', PUBLIC_URL: url });
-  await cli(['demo', ...args]);
-  if (process.exitCode) return;
+  if (!(await comesUp(cli(['demo', ...args]), port))) return;
 
   console.log(`\nOn a phone on the same Wi-Fi, scan this or open ${url}/app/\n`);
   console.log(await QRCode.toString(`${url}/app/`, { type: 'terminal', small: true }));
